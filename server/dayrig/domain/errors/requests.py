@@ -1,0 +1,29 @@
+from dayrig.domain.errors.base import ConflictError, InvalidInputError
+
+
+class InvalidCursorError(InvalidInputError):
+    code = "invalid_cursor"
+    message = "cursor is not a nextCursor value of this list."
+    field = "cursor"
+
+
+class IdempotencyKeyReusedError(InvalidInputError):
+    code = "idempotency_key_reused"
+    message = "Idempotency-Key was already used for a different request."
+
+
+class RequestInProgressError(ConflictError):
+    code = "request_in_progress"
+    message = "The first request with this Idempotency-Key has not finished."
+
+
+class InvalidImageError(InvalidInputError):
+    code = "invalid_image"
+    message = "file is not a complete JPEG, PNG or WebP image."
+    field = "file"
+
+
+class ImageTooLargeError(InvalidInputError):
+    code = "image_too_large"
+    message = "file exceeds the limit of {limit_megapixels} megapixels."
+    field = "file"

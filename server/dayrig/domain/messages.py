@@ -1,0 +1,55 @@
+from enum import StrEnum, auto
+
+
+class Channel(StrEnum):
+    SMS = auto()
+    EMAIL = auto()
+    PUSH = auto()
+
+
+class MessageEvent(StrEnum):
+    JOB_REMINDER = auto()
+    EN_ROUTE = auto()
+    ESTIMATE_SENT = auto()
+    INVOICE_SENT = auto()
+    PAYMENT_RECEIVED = auto()
+    BOOKING_RECEIVED = auto()
+    ESTIMATE_FOLLOW_UP = auto()
+    INVOICE_FOLLOW_UP = auto()
+
+
+class MessageStatus(StrEnum):
+    QUEUED = auto()
+    SENT = auto()
+    FAILED = auto()
+    # Handed to the phone's own composer, so the server cannot know whether it was sent.
+    COMPOSED = auto()
+
+
+class MessageFailure(StrEnum):
+    NO_RECIPIENT = auto()
+    REJECTED = auto()
+    UNREACHABLE = auto()
+    EXPIRED = auto()
+
+
+class NotificationKind(StrEnum):
+    JOB_ASSIGNED = auto()
+    JOB_MOVED = auto()
+    JOB_UNASSIGNED = auto()
+    JOB_CANCELLED = auto()
+    ESTIMATE_APPROVED = auto()
+    ESTIMATE_DECLINED = auto()
+    REVISION_NOT_APPLIED = auto()
+    PAYMENT_RECEIVED = auto()
+    OVERPAYMENT = auto()
+    BOOKING_RECEIVED = auto()
+
+
+class TargetType(StrEnum):
+    """The kind of record that a notification opens."""
+
+    JOB = auto()
+    ESTIMATE = auto()
+    INVOICE = auto()
+    BOOKING = auto()

@@ -1,0 +1,7 @@
+"""SQLAlchemy models. Importing the package registers every module's tables on `Base.metadata`."""
+
+from importlib import import_module
+from pkgutil import iter_modules
+
+for module in iter_modules(__path__):
+    import_module(f"{__name__}.{module.name}")

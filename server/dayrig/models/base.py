@@ -1,0 +1,54 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, ForeignKeyConstraint, MetaData, Numeric, Text
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+from dayrig.domain.clock import get_utc_now
+
+MinorUnits = Annotated[int, mapped_column(BigInteger)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    registry = registry(
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            Decimal: Numeric(9, 3),
+            StrEnum: Enum(
+                StrEnum, native_enum=False, length=32, values_callable=lambda enum: [item.value for item in enum]
+            ),
+        }
+    )
+
+
+class Record(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
+    created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+
+
+class BusinessRecord(Record):
+    """A row that one business owns, and that is deleted with it."""
+
+    __abstract__ = True
+
+    business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id", ondelete="CASCADE"), sort_order=-1)
+
+
+def build_scoped_foreign_key(column: str, table: str, ondelete: str | None = None) -> ForeignKeyConstraint:
+    """Constrain `column` to a row of `table` that has the same `business_id`."""
+    return ForeignKeyConstraint([column, "business_id"], [f"{table}.id", f"{table}.business_id"], ondelete=ondelete)

@@ -1,0 +1,16 @@
+"""Add the extensions of the trigram search indexes. Both are trusted, so the database's owner may create them."""
+
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
+
+
+def downgrade() -> None:
+    op.execute("DROP EXTENSION btree_gin")
+    op.execute("DROP EXTENSION pg_trgm")
