@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from dayrig.routes.dependencies import CurrentMember, DatabaseSession
+from dayrig.routes.member_router import create_member_router
+from dayrig.schemas.invoice import InvoiceDetail
+from dayrig.schemas.message import SendInput
+from dayrig.schemas.payment import PaymentInput
+from dayrig.schemas.printable import PrintableDocument
+from dayrig.services import printing
+from dayrig.services.invoices.queries import describe_invoice
+from dayrig.services.payments import receipts, recording
+
+router = create_member_router("payments")
+
+
+@router.post("/invoices/{id}/payments", status_code=201)
+def record_payment(session: DatabaseSession, member: CurrentMember, id: UUID, body: PaymentInput) -> InvoiceDetail:
+    return describe_invoice(session, recording.record_payment(session, member, id, body))
+
+
+@router.post("/payments/{id}/send")
+def send_receipt(session: DatabaseSession, member: CurrentMember, id: UUID, body: SendInput) -> InvoiceDetail:
+    return describe_invoice(session, receipts.resend_receipt(session, member, id, body.channel))
+
+
+@router.get("/payments/{id}/printable")
+def render_receipt(session: DatabaseSession, member: CurrentMember, id: UUID) -> PrintableDocument:
+    return printing.render_receipt(session, receipts.get_payment(session, member, id))

@@ -1,0 +1,91 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from dayrig.domain.clock import get_utc_now
+from dayrig.domain.errors.base import NotFoundError
+from dayrig.domain.errors.customers import CustomerHasOpenInvoicesError
+from dayrig.domain.invoice_status import OPEN_INVOICE_STATUSES, InvoiceStatus
+from dayrig.domain.phone import format_phone, normalize_phone
+from dayrig.domain.search import normalize_search_text
+from dayrig.models.customer import Address, Customer
+from dayrig.models.invoice import Invoice
+from dayrig.models.member import Member
+from dayrig.schemas.customer import AddressInput, CustomerInput
+from dayrig.services.records import lock_record
+from dayrig.services.visibility import select_visible_customers
+
+MAX_SORT_NAME_LENGTH = 200
+
+
+def get_address(customer: Customer, address_id: UUID) -> Address:
+    for address in customer.all_addresses:
+        if address.id == address_id:
+            return address
+    raise NotFoundError(resource=Address.__name__)
+
+
+def update_search_columns(customer: Customer, country: str) -> None:
+    """Call after any change to the name, phone, e-mail or addresses of `customer`."""
+    phones = [customer.phone, format_phone(customer.phone, country).replace(" ", "")] if customer.phone else []
+    values = [customer.name, customer.email or "", *phones, *(address.line for address in customer.addresses)]
+    customer.search_text = normalize_search_text(" ".join(values))
+    customer.sort_name = normalize_search_text(customer.name)[:MAX_SORT_NAME_LENGTH]
+
+
+def replace_addresses(customer: Customer, address_inputs: list[AddressInput]) -> None:
+    for address in customer.all_addresses:
+        address.archived = True
+    for position, address_input in enumerate(address_inputs):
+        if address_input.id:
+            address = get_address(customer, address_input.id)
+        else:
+            address = Address(business_id=customer.business_id)
+            customer.all_addresses.append(address)
+        address.line = address_input.line
+        address.access_notes = address_input.access_notes
+        address.position = position
+        address.archived = False
+
+
+def apply_customer_input(customer: Customer, customer_input: CustomerInput, country: str) -> None:
+    customer.name = customer_input.name
+    customer.phone = customer_input.phone and normalize_phone(customer_input.phone, country)
+    customer.email = customer_input.email
+    customer.notes = customer_input.notes
+    customer.messages_opted_out = customer_input.messages_opted_out
+    replace_addresses(customer, customer_input.addresses)
+    update_search_columns(customer, country)
+
+
+def create_customer(session: Session, member: Member, customer_input: CustomerInput) -> Customer:
+    customer = Customer(business_id=member.business_id)
+    apply_customer_input(customer, customer_input, member.business.country)
+    session.add(customer)
+    session.flush()
+    return customer
+
+
+def update_customer(session: Session, member: Member, customer_id: UUID, customer_input: CustomerInput) -> Customer:
+    customer = lock_record(session, select_visible_customers(member), customer_id)
+    apply_customer_input(customer, customer_input, member.business.country)
+    session.flush()
+    return customer
+
+
+def check_no_open_invoices(session: Session, customer: Customer) -> None:
+    holds_deposit = (Invoice.status == InvoiceStatus.DRAFT) & (Invoice.paid_minor > 0)
+    invoice_count = session.scalar(
+        select(func.count()).where(
+            Invoice.customer_id == customer.id, Invoice.status.in_(OPEN_INVOICE_STATUSES) | holds_deposit
+        )
+    )
+    if invoice_count:
+        raise CustomerHasOpenInvoicesError(customer_id=customer.id, invoice_count=invoice_count)
+
+
+def delete_customer(session: Session, member: Member, customer_id: UUID) -> None:
+    customer = lock_record(session, select_visible_customers(member), customer_id)
+    check_no_open_invoices(session, customer)
+    customer.deleted_at = get_utc_now()

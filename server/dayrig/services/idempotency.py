@@ -1,0 +1,36 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from dayrig.domain.clock import get_utc_now
+from dayrig.domain.errors.requests import IdempotencyKeyReusedError, RequestInProgressError
+from dayrig.models.idempotency_record import IdempotencyRecord
+from dayrig.models.member import Member
+
+KEY_LIFETIME = timedelta(days=30)
+
+
+def claim_idempotency_key(session: Session, member: Member, key: str, request_hash: str) -> IdempotencyRecord:
+    """Return the record of `key`. It has a `status_code` if an earlier request has already been answered."""
+    now = get_utc_now()
+    values = {"request_hash": request_hash, "expires_at": now + KEY_LIFETIME, "status_code": None}
+    # The unique index makes a concurrent duplicate wait here until the first request commits or rolls back.
+    new_record = session.scalar(
+        insert(IdempotencyRecord)
+        .values(business_id=member.business_id, member_id=member.id, key=key, **values)
+        .on_conflict_do_update(
+            index_elements=["member_id", "key"], set_=values, where=IdempotencyRecord.expires_at <= now
+        )
+        .returning(IdempotencyRecord)
+    )
+    if new_record is not None:
+        return new_record
+
+    record = session.scalars(select(IdempotencyRecord).filter_by(member_id=member.id, key=key)).one()
+    if record.request_hash != request_hash:
+        raise IdempotencyKeyReusedError()
+    if record.status_code is None:
+        raise RequestInProgressError()
+    return record

@@ -1,0 +1,97 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select
+from sqlalchemy.orm import Session, joinedload
+
+from dayrig.domain.invoice_status import InvoiceStatus, calculate_balance, count_overdue_days
+from dayrig.models.customer import Customer
+from dayrig.models.invoice import PUBLIC_PATH_PREFIX, Invoice
+from dayrig.models.member import Member
+from dayrig.models.message import MessageLog
+from dayrig.runtime import build_public_url
+from dayrig.schemas.base import Page
+from dayrig.schemas.invoice import InvoiceDetail, InvoiceFilter, InvoiceQuery, InvoiceSummary
+from dayrig.schemas.payment import PaymentDetail
+from dayrig.services.documents import select_public_documents
+from dayrig.services.invoices.balances import IS_OPEN, build_overdue_condition
+from dayrig.services.messages.log import list_messages
+from dayrig.services.pagination import AnyRow, fetch_page
+from dayrig.services.records import fetch_one, get_record, lock_record
+from dayrig.services.visibility import select_visible_invoices
+
+SUMMARY_COLUMNS = (
+    Invoice.id,
+    Invoice.number,
+    Invoice.status,
+    Invoice.customer_id,
+    Customer.name.label("customer_name"),
+    Invoice.subtotal_minor,
+    Invoice.tax_minor,
+    Invoice.total_minor,
+    Invoice.paid_minor,
+    Invoice.due_date,
+    Invoice.public_token,
+    Invoice.created_at,
+)
+
+
+def get_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
+    statement = select_visible_invoices(member).options(joinedload(Invoice.customer), joinedload(Invoice.address))
+    return get_record(session, statement, invoice_id)
+
+
+def lock_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
+    return lock_record(session, select_visible_invoices(member), invoice_id)
+
+
+def select_public_invoice(token: str) -> Select[Invoice]:
+    return select_public_documents(Invoice).where(Invoice.public_token == token, Invoice.issued_at.is_not(None))
+
+
+def get_public_invoice(session: Session, token: str) -> Invoice:
+    return fetch_one(session, select_public_invoice(token))
+
+
+def build_filter_condition(invoice_filter: InvoiceFilter, today: date) -> ColumnElement[bool]:
+    match invoice_filter:
+        case InvoiceFilter.OPEN:
+            return IS_OPEN
+        case InvoiceFilter.OVERDUE:
+            return build_overdue_condition(today)
+        case InvoiceFilter.NOT_OVERDUE:
+            return ~build_overdue_condition(today)
+        case _:
+            return Invoice.status == InvoiceStatus(invoice_filter)
+
+
+def list_invoices(
+    session: Session, member: Member, query: InvoiceQuery, *conditions: ColumnElement[bool]
+) -> Page[InvoiceSummary]:
+    today = member.business.today
+    url_prefix = build_public_url(session, PUBLIC_PATH_PREFIX)
+    statement = select_visible_invoices(member).join(Invoice.customer).with_only_columns(*SUMMARY_COLUMNS)
+    if query.filter:
+        statement = statement.where(build_filter_condition(query.filter, today))
+
+    def build_summary(row: AnyRow) -> InvoiceSummary:
+        return InvoiceSummary.from_record(
+            row,
+            balance_minor=calculate_balance(row.status, row.total_minor, row.paid_minor),
+            overdue_days=count_overdue_days(row.status, row.due_date, today),
+            public_url=url_prefix + row.public_token,
+        )
+
+    return fetch_page(session, statement.where(*conditions), query, [Invoice.number], build_summary, descending=True)
+
+
+def describe_invoice(session: Session, invoice: Invoice) -> InvoiceDetail:
+    return InvoiceDetail.from_record(
+        invoice,
+        public_url=build_public_url(session, invoice.public_path),
+        messages=list_messages(session, MessageLog.invoice_id == invoice.id),
+        payments=[
+            PaymentDetail.from_record(payment, receipt_url=build_public_url(session, payment.public_path))
+            for payment in invoice.payments
+        ],
+    )

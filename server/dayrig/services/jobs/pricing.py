@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from dayrig.domain.errors.jobs import JobAlreadyInvoicedError, JobCancelledError
+from dayrig.domain.job_status import JobStatus
+from dayrig.models.job import Job
+from dayrig.models.member import Member
+from dayrig.schemas.pricing import PricingInput
+from dayrig.services.jobs.queries import lock_job
+from dayrig.services.pricing import apply_pricing
+
+
+def update_job_pricing(session: Session, member: Member, job_id: UUID, pricing: PricingInput) -> Job:
+    job = lock_job(session, member, job_id)
+    if job.status is JobStatus.CANCELLED:
+        raise JobCancelledError(job_id=job.id)
+    if job.invoice_id:
+        raise JobAlreadyInvoicedError(job_id=job.id, invoice_id=job.invoice_id)
+    apply_pricing(session, job, pricing)
+    return job

@@ -1,0 +1,65 @@
+"""The rows that a member may see. Every query on a member's behalf starts from one of these statements."""
+
+from sqlalchemy import Select, or_, select
+
+from dayrig.domain.permissions import Permission, has_permission
+from dayrig.models.customer import Customer
+from dayrig.models.estimate import Estimate
+from dayrig.models.invoice import Invoice
+from dayrig.models.job import Job
+from dayrig.models.member import Member
+from dayrig.models.payment import Payment
+from dayrig.models.signature import Signature
+
+
+def can_view_all_work(member: Member) -> bool:
+    return has_permission(member.role, Permission.VIEW_ALL_WORK)
+
+
+def select_active_members(member: Member) -> Select[Member]:
+    return select(Member).where(Member.business_id == member.business_id, Member.active)
+
+
+def select_visible_jobs(member: Member) -> Select[Job]:
+    statement = select(Job).where(Job.business_id == member.business_id)
+    return statement if can_view_all_work(member) else statement.where(Job.assignee_id == member.id)
+
+
+def select_visible_customers(member: Member) -> Select[Customer]:
+    statement = select(Customer).where(Customer.business_id == member.business_id, Customer.deleted_at.is_(None))
+    if can_view_all_work(member):
+        return statement
+    return statement.where(Customer.id.in_(select_visible_jobs(member).with_only_columns(Job.customer_id)))
+
+
+def select_visible_estimates(member: Member) -> Select[Estimate]:
+    statement = select(Estimate).where(Estimate.business_id == member.business_id)
+    if can_view_all_work(member):
+        return statement
+    jobs = select_visible_jobs(member)
+    is_source_of_own_job = Estimate.id.in_(jobs.with_only_columns(Job.estimate_id))
+    is_for_own_customer = Estimate.customer_id.in_(jobs.with_only_columns(Job.customer_id))
+    return statement.where(is_source_of_own_job | ((Estimate.author_id == member.id) & is_for_own_customer))
+
+
+def select_visible_invoices(member: Member) -> Select[Invoice]:
+    statement = select(Invoice).where(Invoice.business_id == member.business_id)
+    if can_view_all_work(member):
+        return statement
+    return statement.where(
+        Invoice.jobs.any(Job.assignee_id == member.id), ~Invoice.jobs.any(Job.assignee_id.is_distinct_from(member.id))
+    )
+
+
+def select_visible_payments(member: Member) -> Select[Payment]:
+    invoice_ids = select_visible_invoices(member).with_only_columns(Invoice.id)
+    return select(Payment).where(Payment.business_id == member.business_id, Payment.invoice_id.in_(invoice_ids))
+
+
+def select_visible_signatures(member: Member) -> Select[Signature]:
+    return select(Signature).where(
+        or_(
+            select_visible_jobs(member).where(Job.id == Signature.job_id).exists(),
+            select_visible_estimates(member).where(Estimate.id == Signature.estimate_id).exists(),
+        )
+    )

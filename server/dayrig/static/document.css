@@ -1,0 +1,130 @@
+.printable {
+  --background: #ffffff;
+}
+
+.headline h1 {
+  color: var(--secondary-text);
+  font-size: 0.9375rem;
+  font-weight: 500;
+}
+
+.headline-amount {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0 12px;
+  font-size: 2.125rem;
+  font-weight: 800;
+  letter-spacing: -0.02em;
+  line-height: 1.25;
+}
+
+.line {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 12px 16px;
+  border-bottom: 1px solid var(--divider);
+}
+
+.line-description {
+  font-weight: 600;
+}
+
+.line-total,
+.total-row dd {
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}
+
+.line-total {
+  font-weight: 700;
+}
+
+.totals {
+  padding: 10px 16px;
+  break-inside: avoid;
+}
+
+.total-row {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 2px 0;
+}
+
+.total-row:not(.emphasized) dt {
+  color: var(--secondary-text);
+}
+
+.total-row.emphasized {
+  font-size: 1.0625rem;
+  font-weight: 700;
+}
+
+.parties {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  gap: 16px;
+}
+
+.parties > :last-child {
+  text-align: right;
+}
+
+.signature {
+  break-inside: avoid;
+}
+
+.signature-image {
+  margin-bottom: 4px;
+  padding: 12px;
+}
+
+.signature-image svg {
+  display: block;
+  width: 100%;
+  height: 72px;
+}
+
+.signature-image path {
+  stroke-width: 2;
+  vector-effect: non-scaling-stroke;
+}
+
+@page {
+  margin: 14mm;
+}
+
+@media print {
+  :root {
+    --background: #ffffff;
+    font-size: 14px;
+  }
+
+  .column {
+    max-width: none;
+  }
+
+  main.column {
+    padding: 24px 1px 0;
+  }
+
+  .line {
+    align-items: start;
+    padding-block: 8px;
+  }
+
+  .line:not(:first-child) {
+    break-inside: avoid;
+  }
+
+  form,
+  .button,
+  .icon-button,
+  .notice {
+    display: none !important;
+  }
+}

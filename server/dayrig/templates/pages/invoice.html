@@ -1,0 +1,4 @@
+{% extends "pages/document.html" %}
+{% set kind = "invoice" %}
+
+{% block title %}Invoice {{ document.number }}{% endblock %}

@@ -1,0 +1,36 @@
+"""Production entry point of the worker: `celery --app dayrig.worker worker --beat`.
+
+Celery only triggers the work. The work itself is in PostgreSQL, so losing Redis delays it and loses none.
+"""
+
+from celery import Celery
+
+from dayrig.providers.registry import load_providers
+from dayrig.runtime import create_database_engine, create_session_factory
+from dayrig.services import background
+from dayrig.settings import Settings
+
+settings = Settings()
+engine = create_database_engine(settings.database_url)
+session_factory = create_session_factory(engine, settings, load_providers(settings))
+
+app = Celery("dayrig", broker=settings.redis_url)
+app.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+
+
+@app.task
+def drain_outbox() -> None:
+    background.drain_outbox(session_factory)
+
+
+@app.task
+def run_scan(scan_name: str) -> None:
+    background.run_scan(session_factory, scan_name)
+
+
+# A trigger that waits longer than the scan interval is dropped, because a newer one does the same work.
+app.add_periodic_task(background.OUTBOX_POLL_SECONDS, drain_outbox.s(), expires=background.SCAN_INTERVAL_SECONDS)
+for name in background.PERIODIC_SCANS:
+    app.add_periodic_task(
+        background.SCAN_INTERVAL_SECONDS, run_scan.s(name), name=name, expires=background.SCAN_INTERVAL_SECONDS
+    )
