@@ -1,0 +1,47 @@
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import make_url
+
+from dev.configuration import DATABASE_URL, SERVER_DIRECTORY
+
+
+def connect_to_server(database_url: str) -> psycopg.Connection:
+    url = make_url(database_url).set(drivername="postgresql", database="postgres")
+    return psycopg.connect(url.render_as_string(hide_password=False), autocommit=True)
+
+
+def create_database_if_missing(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
+            connection.execute(
+                sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(sql.Identifier(name))
+            )
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def prepare_database(database_url: str) -> None:
+    create_database_if_missing(database_url)
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_database(purpose: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of `DATABASE_URL`, and drop it afterwards."""
+    name = f"dayrig_{purpose}_{secrets.token_hex(4)}"
+    database_url = make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        with connect_to_server(database_url) as connection:
+            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
