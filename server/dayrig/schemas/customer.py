@@ -14,6 +14,11 @@ class AddressInput(RequestModel):
     access_notes: LongText = ""
 
 
+class PinInput(RequestModel):
+    lat: float = Field(ge=-90, le=90)
+    lng: float = Field(ge=-180, le=180)
+
+
 class CustomerInput(RequestModel):
     name: Name
     phone: OptionalPhone = None

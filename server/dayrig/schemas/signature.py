@@ -30,6 +30,7 @@ class SignatureInput(RequestModel):
 
 class SignatureDetail(ResponseModel):
     id: UUID
+    client_id: str | None
     signer_name: str
     strokes: list[list[tuple[int, int]]]
     image_url: str

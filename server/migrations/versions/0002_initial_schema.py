@@ -166,6 +166,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("push_session_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -176,6 +177,8 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "business_id", name=op.f("uq_members_id_business_id")),
     )
     op.create_index(op.f("ix_members_business_id"), "members", ["business_id"], unique=False)
+    op.create_index(op.f("ix_members_push_session_id"), "members", ["push_session_id"], unique=False)
+    op.create_index(op.f("ix_members_push_token"), "members", ["push_token"], unique=False)
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=True, postgresql_where=sa.text("active"))
     op.create_table(
         "notification_rules",
@@ -185,6 +188,7 @@ def upgrade() -> None:
             "event",
             sa.Enum(
                 "job_reminder",
+                "job_rescheduled",
                 "en_route",
                 "estimate_sent",
                 "invoice_sent",
@@ -212,6 +216,7 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "business_id", "event", "channel", name=op.f("uq_notification_rules_business_id_event_channel")
         ),
+        sa.UniqueConstraint("id", "business_id", name=op.f("uq_notification_rules_id_business_id")),
     )
     op.create_table(
         "outbox_tasks",
@@ -239,6 +244,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_tasks")),
     )
+    op.create_index(op.f("ix_outbox_tasks_argument"), "outbox_tasks", ["argument"], unique=False)
     op.create_index(op.f("ix_outbox_tasks_run_after"), "outbox_tasks", ["run_after"], unique=False)
     op.create_table(
         "password_resets",
@@ -300,6 +306,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_idempotency_records_expires_at"), "idempotency_records", ["expires_at"], unique=False)
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "dispatcher", "technician", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", "expired", name="invitationstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_invitations_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id", "business_id"],
+            ["members.id", "members.business_id"],
+            name=op.f("fk_invitations_inviter_id_business_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("business_id", "email", name=op.f("uq_invitations_business_id_email")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invitations_code_hash")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -311,6 +348,7 @@ def upgrade() -> None:
                 "job_moved",
                 "job_unassigned",
                 "job_cancelled",
+                "job_reminder",
                 "estimate_approved",
                 "estimate_declined",
                 "revision_not_applied",
@@ -327,14 +365,22 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column(
             "target_type",
-            sa.Enum("job", "estimate", "invoice", "booking", name="targettype", native_enum=False, length=32),
+            sa.Enum(
+                "job", "estimate", "invoice", "booking", "schedule", name="targettype", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_notifications_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customers.id", "customers.business_id"],
+            name=op.f("fk_notifications_customer_id_business_id"),
         ),
         sa.ForeignKeyConstraint(
             ["member_id", "business_id"],
@@ -342,12 +388,43 @@ def upgrade() -> None:
             name=op.f("fk_notifications_member_id_business_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("id", "business_id", name=op.f("uq_notifications_id_business_id")),
     )
     op.create_index(
         op.f("ix_notifications_business_id_member_id_created_at_id"),
         "notifications",
         ["business_id", "member_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(op.f("ix_notifications_customer_id"), "notifications", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_member_id"),
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "rule_executions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("rule_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("reference_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_rule_executions_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["rule_id", "business_id"],
+            ["notification_rules.id", "notification_rules.business_id"],
+            name=op.f("fk_rule_executions_rule_id_business_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rule_executions")),
+        sa.UniqueConstraint("business_id", "id", name=op.f("uq_rule_executions_business_id_id")),
+        sa.UniqueConstraint(
+            "rule_id", "record_id", "reference_time", name=op.f("uq_rule_executions_rule_id_record_id_reference_time")
+        ),
     )
     op.create_table(
         "estimates",
@@ -440,12 +517,19 @@ def upgrade() -> None:
         sa.Column("public_token", sa.Text(), nullable=False),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follows_job", sa.Boolean(), nullable=False),
         sa.Column("accounting_id", sa.Text(), nullable=True),
         sa.Column(
             "sync_status",
             sa.Enum("none", "pending", "synced", "failed", name="syncstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column(
+            "sync_failure",
+            sa.Enum("rejected", "unreachable", name="syncfailure", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("sync_request_count", sa.Integer(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
         sa.Column("address_id", sa.Uuid(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=False),
@@ -485,11 +569,85 @@ def upgrade() -> None:
         postgresql_include=["due_date", "total_minor", "paid_minor"],
     )
     op.create_index(op.f("ix_invoices_customer_id"), "invoices", ["customer_id"], unique=False)
+    op.create_index(
+        "ix_invoices_sync_failed",
+        "invoices",
+        ["business_id", "number"],
+        unique=False,
+        postgresql_where=sa.text("sync_status = 'failed'"),
+    )
+    op.create_table(
+        "recurrences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("active", "paused", "ended", name="recurrencestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("next_date", sa.Date(), nullable=True),
+        sa.Column(
+            "frequency",
+            sa.Enum(
+                "weekly",
+                "monthly_by_date",
+                "monthly_by_weekday",
+                name="recurrencefrequency",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("interval", sa.Integer(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("day_of_month", sa.Integer(), nullable=False),
+        sa.Column("week_of_month", sa.Integer(), nullable=False),
+        sa.Column("until_date", sa.Date(), nullable=True),
+        sa.Column("occurrence_count", sa.Integer(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("address_id", sa.Uuid(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("line_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("discount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("tax_rate_pct", sa.Numeric(precision=9, scale=3), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["address_id", "business_id"],
+            ["addresses.id", "addresses.business_id"],
+            name=op.f("fk_recurrences_address_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id", "business_id"],
+            ["members.id", "members.business_id"],
+            name=op.f("fk_recurrences_assignee_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_recurrences_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customers.id", "customers.business_id"],
+            name=op.f("fk_recurrences_customer_id_business_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recurrences")),
+        sa.UniqueConstraint("id", "business_id", name=op.f("uq_recurrences_id_business_id")),
+    )
+    op.create_index(op.f("ix_recurrences_address_id"), "recurrences", ["address_id"], unique=False)
+    op.create_index(op.f("ix_recurrences_assignee_id"), "recurrences", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_recurrences_business_id"), "recurrences", ["business_id"], unique=False)
+    op.create_index(op.f("ix_recurrences_customer_id"), "recurrences", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_recurrences_next_date"), "recurrences", ["next_date"], unique=False)
     op.create_table(
         "jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -508,13 +666,19 @@ def upgrade() -> None:
         sa.Column("estimate_id", sa.Uuid(), nullable=True),
         sa.Column("invoice_id", sa.Uuid(), nullable=True),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("former_assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("departed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("booked_online", sa.Boolean(), nullable=False),
         sa.Column("preferred_date", sa.Date(), nullable=True),
         sa.Column("no_charge", sa.Boolean(), nullable=False),
+        sa.Column("notes_author_id", sa.Uuid(), nullable=True),
+        sa.Column("recurrence_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=True),
+        sa.Column("detached", sa.Boolean(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
         sa.Column("address_id", sa.Uuid(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=False),
@@ -553,6 +717,16 @@ def upgrade() -> None:
             ["invoices.id", "invoices.business_id"],
             name=op.f("fk_jobs_invoice_id_business_id"),
         ),
+        sa.ForeignKeyConstraint(
+            ["notes_author_id", "business_id"],
+            ["members.id", "members.business_id"],
+            name=op.f("fk_jobs_notes_author_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["recurrence_id", "business_id"],
+            ["recurrences.id", "recurrences.business_id"],
+            name=op.f("fk_jobs_recurrence_id_business_id"),
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
         sa.UniqueConstraint("estimate_id", name=op.f("uq_jobs_estimate_id")),
         sa.UniqueConstraint("id", "business_id", name=op.f("uq_jobs_id_business_id")),
@@ -572,6 +746,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_customer_id"), "jobs", ["customer_id"], unique=False)
     op.create_index(op.f("ix_jobs_invoice_id"), "jobs", ["invoice_id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_recurrence_id_occurrence_date"),
+        "jobs",
+        ["recurrence_id", "occurrence_date"],
+        unique=False,
+        postgresql_where=sa.text("recurrence_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_jobs_status_start"), "jobs", ["status", "start"], unique=False)
     op.create_table(
         "payments",
@@ -600,9 +781,12 @@ def upgrade() -> None:
             sa.Enum("pending", "succeeded", "failed", "refunded", name="paymentstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("is_deposit", sa.Boolean(), nullable=False),
         sa.Column("processor_ref", sa.Text(), nullable=True),
+        sa.Column("payment_account_id", sa.Text(), nullable=True),
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("public_token", sa.Text(), nullable=False),
+        sa.Column("refund_pending", sa.Boolean(), nullable=False),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("amount_minor > 0", name=op.f("ck_payments_amount_minor")),
@@ -634,6 +818,63 @@ def upgrade() -> None:
         postgresql_where=sa.text("refunded_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_refund_pending"),
+        "payments",
+        ["refund_pending"],
+        unique=False,
+        postgresql_where=sa.text("refund_pending"),
+    )
+    op.create_table(
+        "booking_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("service_text", sa.Text(), nullable=False),
+        sa.Column("preferred_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("new", "accepted", "declined", name="bookingstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_message", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_booking_requests_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customers.id", "customers.business_id"],
+            name=op.f("fk_booking_requests_customer_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id", "business_id"],
+            ["jobs.id", "jobs.business_id"],
+            name=op.f("fk_booking_requests_job_id_business_id"),
+            ondelete="SET NULL (job_id)",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_requests")),
+    )
+    op.create_index(
+        op.f("ix_booking_requests_business_id_created_at_id"),
+        "booking_requests",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_requests_business_id_status_created_at_id"),
+        "booking_requests",
+        ["business_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_booking_requests_customer_id"), "booking_requests", ["customer_id"], unique=False)
+    op.create_index(op.f("ix_booking_requests_job_id"), "booking_requests", ["job_id"], unique=False)
     op.create_table(
         "line_items",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -705,6 +946,7 @@ def upgrade() -> None:
             "event",
             sa.Enum(
                 "job_reminder",
+                "job_rescheduled",
                 "en_route",
                 "estimate_sent",
                 "invoice_sent",
@@ -751,6 +993,8 @@ def upgrade() -> None:
         sa.Column("estimate_id", sa.Uuid(), nullable=True),
         sa.Column("invoice_id", sa.Uuid(), nullable=True),
         sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("notification_id", sa.Uuid(), nullable=True),
+        sa.Column("rule_execution_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_message_logs_business_id"), ondelete="CASCADE"
@@ -777,26 +1021,169 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["notification_id", "business_id"],
+            ["notifications.id", "notifications.business_id"],
+            name=op.f("fk_message_logs_notification_id_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["payment_id", "business_id"],
             ["payments.id", "payments.business_id"],
             name=op.f("fk_message_logs_payment_id_business_id"),
         ),
+        sa.ForeignKeyConstraint(
+            ["rule_execution_id", "business_id"],
+            ["rule_executions.id", "rule_executions.business_id"],
+            name=op.f("fk_message_logs_rule_execution_id_business_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_message_logs")),
     )
     op.create_index(
-        op.f("ix_message_logs_business_id_created_at"), "message_logs", ["business_id", "created_at"], unique=False
+        op.f("ix_message_logs_business_id_created_at_id"),
+        "message_logs",
+        ["business_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_message_logs_business_id_status_created_at_id"),
+        "message_logs",
+        ["business_id", "status", "created_at", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_message_logs_customer_id"), "message_logs", ["customer_id"], unique=False)
     op.create_index(op.f("ix_message_logs_estimate_id"), "message_logs", ["estimate_id"], unique=False)
     op.create_index(op.f("ix_message_logs_invoice_id"), "message_logs", ["invoice_id"], unique=False)
     op.create_index(op.f("ix_message_logs_job_id"), "message_logs", ["job_id"], unique=False)
+    op.create_index(op.f("ix_message_logs_notification_id"), "message_logs", ["notification_id"], unique=False)
     op.create_index(op.f("ix_message_logs_payment_id"), "message_logs", ["payment_id"], unique=False)
+    op.create_index(op.f("ix_message_logs_rule_execution_id"), "message_logs", ["rule_execution_id"], unique=False)
+    op.create_table(
+        "note_conflicts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("overwritten_notes", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("overwritten_by_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id", "business_id"],
+            ["members.id", "members.business_id"],
+            name=op.f("fk_note_conflicts_author_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_note_conflicts_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id", "business_id"],
+            ["jobs.id", "jobs.business_id"],
+            name=op.f("fk_note_conflicts_job_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["overwritten_by_id", "business_id"],
+            ["members.id", "members.business_id"],
+            name=op.f("fk_note_conflicts_overwritten_by_id_business_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_note_conflicts")),
+    )
+    op.create_index(op.f("ix_note_conflicts_business_id"), "note_conflicts", ["business_id"], unique=False)
+    op.create_index(op.f("ix_note_conflicts_job_id"), "note_conflicts", ["job_id"], unique=False)
+    op.create_table(
+        "payment_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_account_id", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "card_app",
+                "card_web",
+                "card_phone",
+                "card_external",
+                "cash",
+                "cheque",
+                "bank_transfer",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_deposit", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "succeeded", "failed", name="chargestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum("declined", "not_processed", name="chargefailure", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount_minor > 0", name=op.f("ck_payment_attempts_amount_minor")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payment_attempts_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id", "business_id"],
+            ["invoices.id", "invoices.business_id"],
+            name=op.f("fk_payment_attempts_invoice_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "business_id"],
+            ["members.id", "members.business_id"],
+            name=op.f("fk_payment_attempts_member_id_business_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id", "business_id"],
+            ["payments.id", "payments.business_id"],
+            name=op.f("fk_payment_attempts_payment_id_business_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_attempts")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_payment_attempts_payment_id")),
+    )
+    op.create_index(op.f("ix_payment_attempts_business_id"), "payment_attempts", ["business_id"], unique=False)
+    op.create_index(op.f("ix_payment_attempts_invoice_id"), "payment_attempts", ["invoice_id"], unique=False)
+    op.create_index(
+        "uq_payment_attempts_pending",
+        "payment_attempts",
+        ["invoice_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
+        sa.Column("image_key", sa.Text(), nullable=False),
+        sa.Column("thumbnail_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_photos_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["job_id", "business_id"], ["jobs.id", "jobs.business_id"], name=op.f("fk_photos_job_id_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+        sa.UniqueConstraint("job_id", "client_id", name=op.f("uq_photos_job_id_client_id")),
+    )
+    op.create_index(op.f("ix_photos_business_id"), "photos", ["business_id"], unique=False)
     op.create_table(
         "signatures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("estimate_id", sa.Uuid(), nullable=True),
         sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("signer_name", sa.Text(), nullable=False),
         sa.Column("strokes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
@@ -818,21 +1205,34 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_signatures")),
         sa.UniqueConstraint("estimate_id", name=op.f("uq_signatures_estimate_id")),
+        sa.UniqueConstraint("job_id", "client_id", name=op.f("uq_signatures_job_id_client_id")),
     )
     op.create_index(op.f("ix_signatures_business_id"), "signatures", ["business_id"], unique=False)
-    op.create_index(op.f("ix_signatures_job_id"), "signatures", ["job_id"], unique=False)
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_signatures_job_id"), table_name="signatures")
     op.drop_index(op.f("ix_signatures_business_id"), table_name="signatures")
     op.drop_table("signatures")
+    op.drop_index(op.f("ix_photos_business_id"), table_name="photos")
+    op.drop_table("photos")
+    op.drop_index(
+        "uq_payment_attempts_pending", table_name="payment_attempts", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_payment_attempts_invoice_id"), table_name="payment_attempts")
+    op.drop_index(op.f("ix_payment_attempts_business_id"), table_name="payment_attempts")
+    op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_note_conflicts_job_id"), table_name="note_conflicts")
+    op.drop_index(op.f("ix_note_conflicts_business_id"), table_name="note_conflicts")
+    op.drop_table("note_conflicts")
+    op.drop_index(op.f("ix_message_logs_rule_execution_id"), table_name="message_logs")
     op.drop_index(op.f("ix_message_logs_payment_id"), table_name="message_logs")
+    op.drop_index(op.f("ix_message_logs_notification_id"), table_name="message_logs")
     op.drop_index(op.f("ix_message_logs_job_id"), table_name="message_logs")
     op.drop_index(op.f("ix_message_logs_invoice_id"), table_name="message_logs")
     op.drop_index(op.f("ix_message_logs_estimate_id"), table_name="message_logs")
     op.drop_index(op.f("ix_message_logs_customer_id"), table_name="message_logs")
-    op.drop_index(op.f("ix_message_logs_business_id_created_at"), table_name="message_logs")
+    op.drop_index(op.f("ix_message_logs_business_id_status_created_at_id"), table_name="message_logs")
+    op.drop_index(op.f("ix_message_logs_business_id_created_at_id"), table_name="message_logs")
     op.drop_table("message_logs")
     op.drop_index(op.f("ix_line_items_job_id"), table_name="line_items", postgresql_where=sa.text("job_id IS NOT NULL"))
     op.drop_index(
@@ -843,6 +1243,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_line_items_business_id"), table_name="line_items")
     op.drop_table("line_items")
+    op.drop_index(op.f("ix_booking_requests_job_id"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_customer_id"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_business_id_status_created_at_id"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_business_id_created_at_id"), table_name="booking_requests")
+    op.drop_table("booking_requests")
+    op.drop_index(op.f("ix_payments_refund_pending"), table_name="payments", postgresql_where=sa.text("refund_pending"))
     op.drop_index(op.f("ix_payments_invoice_id"), table_name="payments")
     op.drop_index(
         op.f("ix_payments_business_id_refunded_at"),
@@ -854,6 +1260,11 @@ def downgrade() -> None:
     )
     op.drop_table("payments")
     op.drop_index(op.f("ix_jobs_status_start"), table_name="jobs")
+    op.drop_index(
+        op.f("ix_jobs_recurrence_id_occurrence_date"),
+        table_name="jobs",
+        postgresql_where=sa.text("recurrence_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_jobs_invoice_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_customer_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_business_id_status_created_at_id"), table_name="jobs")
@@ -863,6 +1274,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_jobs_assignee_id_start"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_address_id"), table_name="jobs")
     op.drop_table("jobs")
+    op.drop_index(op.f("ix_recurrences_next_date"), table_name="recurrences")
+    op.drop_index(op.f("ix_recurrences_customer_id"), table_name="recurrences")
+    op.drop_index(op.f("ix_recurrences_business_id"), table_name="recurrences")
+    op.drop_index(op.f("ix_recurrences_assignee_id"), table_name="recurrences")
+    op.drop_index(op.f("ix_recurrences_address_id"), table_name="recurrences")
+    op.drop_table("recurrences")
+    op.drop_index("ix_invoices_sync_failed", table_name="invoices", postgresql_where=sa.text("sync_status = 'failed'"))
     op.drop_index(op.f("ix_invoices_customer_id"), table_name="invoices")
     op.drop_index(
         op.f("ix_invoices_business_id_status_number"),
@@ -877,8 +1295,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_estimates_business_id_sent_at"), table_name="estimates")
     op.drop_index(op.f("ix_estimates_address_id"), table_name="estimates")
     op.drop_table("estimates")
+    op.drop_table("rule_executions")
+    op.drop_index(
+        op.f("ix_notifications_member_id"), table_name="notifications", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(op.f("ix_notifications_customer_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_business_id_member_id_created_at_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_idempotency_records_expires_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_addresses_customer_id"), table_name="addresses")
@@ -886,9 +1310,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_password_resets_user_id"), table_name="password_resets")
     op.drop_table("password_resets")
     op.drop_index(op.f("ix_outbox_tasks_run_after"), table_name="outbox_tasks")
+    op.drop_index(op.f("ix_outbox_tasks_argument"), table_name="outbox_tasks")
     op.drop_table("outbox_tasks")
     op.drop_table("notification_rules")
     op.drop_index(op.f("ix_members_user_id"), table_name="members", postgresql_where=sa.text("active"))
+    op.drop_index(op.f("ix_members_push_token"), table_name="members")
+    op.drop_index(op.f("ix_members_push_session_id"), table_name="members")
     op.drop_index(op.f("ix_members_business_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("document_counters")

@@ -19,3 +19,8 @@ class JobAlreadyInvoicedError(ConflictError):
 class JobCancelledError(ConflictError):
     code = "job_cancelled"
     message = "Job {job_id} is cancelled."
+
+
+class JobStartedError(ConflictError):
+    code = "job_started"
+    message = "Job {job_id} has status {status}, so its assignee and start cannot change."

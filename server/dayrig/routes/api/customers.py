@@ -7,8 +7,16 @@ from dayrig.domain.permissions import Permission
 from dayrig.routes.dependencies import CurrentMember, DatabaseSession, require_permission
 from dayrig.routes.member_router import create_member_router
 from dayrig.schemas.base import Page, PageQuery
-from dayrig.schemas.customer import CustomerDetail, CustomerInput, CustomerQuery, CustomerSummary, TimelineEntry
-from dayrig.services.customers import editing, queries, timeline
+from dayrig.schemas.customer import (
+    AddressDetail,
+    CustomerDetail,
+    CustomerInput,
+    CustomerQuery,
+    CustomerSummary,
+    PinInput,
+    TimelineEntry,
+)
+from dayrig.services.customers import deletion, editing, pins, queries, timeline
 
 router = create_member_router("customers")
 can_manage = require_permission(Permission.MANAGE_CUSTOMERS)
@@ -38,7 +46,7 @@ def update_customer(session: DatabaseSession, member: CurrentMember, id: UUID, b
 
 @router.delete("/customers/{id}", status_code=204, dependencies=[can_manage])
 def delete_customer(session: DatabaseSession, member: CurrentMember, id: UUID) -> None:
-    editing.delete_customer(session, member, id)
+    deletion.delete_customer(session, member, id)
 
 
 @router.get("/customers/{id}/timeline")
@@ -46,3 +54,13 @@ def list_customer_timeline(
     session: DatabaseSession, member: CurrentMember, id: UUID, query: Annotated[PageQuery, Query()]
 ) -> Page[TimelineEntry]:
     return timeline.list_timeline(session, member, id, query)
+
+
+@router.put("/addresses/{id}/pin")
+def set_address_pin(session: DatabaseSession, member: CurrentMember, id: UUID, body: PinInput) -> AddressDetail:
+    return pins.set_address_pin(session, member, id, body)
+
+
+@router.delete("/addresses/{id}/pin")
+def remove_address_pin(session: DatabaseSession, member: CurrentMember, id: UUID) -> AddressDetail:
+    return pins.set_address_pin(session, member, id, None)

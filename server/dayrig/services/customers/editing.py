@@ -1,16 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.clock import get_utc_now
 from dayrig.domain.errors.base import NotFoundError
-from dayrig.domain.errors.customers import CustomerHasOpenInvoicesError
-from dayrig.domain.invoice_status import OPEN_INVOICE_STATUSES, InvoiceStatus
 from dayrig.domain.phone import format_phone, normalize_phone
 from dayrig.domain.search import normalize_search_text
 from dayrig.models.customer import Address, Customer
-from dayrig.models.invoice import Invoice
 from dayrig.models.member import Member
 from dayrig.schemas.customer import AddressInput, CustomerInput
 from dayrig.services.records import lock_record
@@ -34,12 +29,18 @@ def update_search_columns(customer: Customer, country: str) -> None:
     customer.sort_name = normalize_search_text(customer.name)[:MAX_SORT_NAME_LENGTH]
 
 
+def clear_outdated_pin(address: Address, new_line: str) -> None:
+    if normalize_search_text(new_line).split() != normalize_search_text(address.line).split():
+        address.lat = address.lng = None
+
+
 def replace_addresses(customer: Customer, address_inputs: list[AddressInput]) -> None:
     for address in customer.all_addresses:
         address.archived = True
     for position, address_input in enumerate(address_inputs):
         if address_input.id:
             address = get_address(customer, address_input.id)
+            clear_outdated_pin(address, address_input.line)
         else:
             address = Address(business_id=customer.business_id)
             customer.all_addresses.append(address)
@@ -72,20 +73,3 @@ def update_customer(session: Session, member: Member, customer_id: UUID, custome
     apply_customer_input(customer, customer_input, member.business.country)
     session.flush()
     return customer
-
-
-def check_no_open_invoices(session: Session, customer: Customer) -> None:
-    holds_deposit = (Invoice.status == InvoiceStatus.DRAFT) & (Invoice.paid_minor > 0)
-    invoice_count = session.scalar(
-        select(func.count()).where(
-            Invoice.customer_id == customer.id, Invoice.status.in_(OPEN_INVOICE_STATUSES) | holds_deposit
-        )
-    )
-    if invoice_count:
-        raise CustomerHasOpenInvoicesError(customer_id=customer.id, invoice_count=invoice_count)
-
-
-def delete_customer(session: Session, member: Member, customer_id: UUID) -> None:
-    customer = lock_record(session, select_visible_customers(member), customer_id)
-    check_no_open_invoices(session, customer)
-    customer.deleted_at = get_utc_now()

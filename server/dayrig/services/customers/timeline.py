@@ -12,6 +12,7 @@ from dayrig.models.payment import Payment
 from dayrig.schemas.base import Page, PageQuery
 from dayrig.schemas.customer import TimelineEntry
 from dayrig.services.customers.queries import get_customer
+from dayrig.services.jobs.conditions import build_after_next_occurrence_condition
 from dayrig.services.pagination import AnyRow, fetch_page
 from dayrig.services.visibility import select_visible_estimates, select_visible_invoices, select_visible_jobs
 
@@ -71,7 +72,9 @@ def list_timeline(session: Session, member: Member, customer_id: UUID, query: Pa
         select_visible_estimates(member)
         .where(Estimate.customer_id == customer.id)
         .with_only_columns(*ESTIMATE_COLUMNS),
-        select_visible_jobs(member).where(Job.customer_id == customer.id).with_only_columns(*JOB_COLUMNS),
+        select_visible_jobs(member)
+        .where(Job.customer_id == customer.id, ~build_after_next_occurrence_condition())
+        .with_only_columns(*JOB_COLUMNS),
         invoices.with_only_columns(*INVOICE_COLUMNS),
         invoices.join(Invoice.payments).with_only_columns(*PAYMENT_COLUMNS),
     ).subquery()

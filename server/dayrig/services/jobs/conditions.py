@@ -1,0 +1,38 @@
+"""SQL conditions on `Job` that several queries share."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, exists, func
+from sqlalchemy.orm import aliased
+
+from dayrig.domain.clock import get_day_start, get_utc_now
+from dayrig.domain.job_status import UNSTARTED_JOB_STATUSES, JobStatus
+from dayrig.domain.limits import MAX_JOB_DURATION_MIN
+from dayrig.models.business import Business
+from dayrig.models.job import Job
+
+JOB_END = Job.start + func.make_interval(0, 0, 0, 0, 0, Job.duration_min)
+
+
+def build_ends_after_condition(instant: datetime) -> ColumnElement[bool]:
+    # The bound on `start` lets an index limit the scan.
+    return (Job.start > instant - timedelta(minutes=MAX_JOB_DURATION_MIN)) & (instant < JOB_END)
+
+
+def build_unfinished_condition(business: Business) -> ColumnElement[bool]:
+    """Match scheduled or started jobs whose slot ended before today."""
+    today_start = get_day_start(business.today, business.time_zone)
+    statuses = (JobStatus.SCHEDULED, JobStatus.EN_ROUTE, JobStatus.IN_PROGRESS)
+    return Job.status.in_(statuses) & (Job.start < today_start) & (today_start >= JOB_END)
+
+
+def build_after_next_occurrence_condition() -> ColumnElement[bool]:
+    """Match the occurrences that follow their recurrence's next one, which would crowd a history or a search."""
+    earlier_job = aliased(Job)
+    return exists().where(
+        earlier_job.recurrence_id == Job.recurrence_id,
+        earlier_job.status.in_(UNSTARTED_JOB_STATUSES),
+        earlier_job.start > get_utc_now(),
+        earlier_job.start < Job.start,
+        Job.started_at.is_(None),
+    )

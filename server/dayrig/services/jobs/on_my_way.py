@@ -1,0 +1,52 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from dayrig.domain.clock import get_utc_now
+from dayrig.domain.job_status import JobStatus
+from dayrig.domain.job_times import format_arrival
+from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus
+from dayrig.models.job import Job
+from dayrig.models.member import Member
+from dayrig.models.message import MessageLog
+from dayrig.services.jobs.progress import transition_job
+from dayrig.services.jobs.queries import lock_job
+from dayrig.services.messages.customer_messages import CustomerMessage, send_requested_message
+
+MESSAGE_LIFETIME = timedelta(minutes=15)
+
+
+def log_missing_phone(session: Session, job: Job) -> None:
+    session.add(
+        MessageLog(
+            business_id=job.business_id,
+            customer_id=job.customer_id,
+            job_id=job.id,
+            event=MessageEvent.EN_ROUTE,
+            channel=Channel.SMS,
+            to="",
+            subject="",
+            body="",
+            status=MessageStatus.FAILED,
+            failure=MessageFailure.NO_RECIPIENT,
+        )
+    )
+
+
+def send_on_my_way(session: Session, member: Member, job_id: UUID, arrival_minutes: int | None) -> Job:
+    """Set the job en route and text its customer. On a job that is already en route, send the text again."""
+    job = lock_job(session, member, job_id)
+    now = get_utc_now()
+    if job.status is not JobStatus.EN_ROUTE:
+        transition_job(job, JobStatus.EN_ROUTE)
+        job.departed_at = now
+    if not job.customer.phone:
+        log_missing_phone(session, job)
+        return job
+
+    values = {"job": job.title, "technician": (job.assignee or member).name, "arrival": format_arrival(arrival_minutes)}
+    columns = {"job_id": job.id, "expires_at": now + MESSAGE_LIFETIME}
+    message = CustomerMessage(job.business, job.customer, MessageEvent.EN_ROUTE, values, columns)
+    send_requested_message(session, message, Channel.SMS)
+    return job
