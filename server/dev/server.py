@@ -15,13 +15,15 @@ from dayrig.settings import Settings
 from dev.configuration import API_HOST, API_PORT, PREVIEW_PORT
 from dev.demo.seed import seed_demo_business
 from dev.fakes.registry import create_fake_providers
+from dev.fakes.routes import create_fake_service_router
 from dev.message_viewer import create_message_viewer
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
-    providers = create_fake_providers(settings)
+    providers = create_fake_providers(settings, webhook_url=f"http://127.0.0.1:{API_PORT}/webhooks/payments")
     app = create_app(settings, providers)
     app.include_router(create_message_viewer(providers))
+    app.include_router(create_fake_service_router(providers))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=rf"http://[^/]+:{PREVIEW_PORT}",

@@ -17,6 +17,11 @@ class SyncStatus(StrEnum):
     FAILED = auto()
 
 
+class SyncFailure(StrEnum):
+    REJECTED = auto()
+    UNREACHABLE = auto()
+
+
 OPEN_INVOICE_STATUSES = (InvoiceStatus.SENT, InvoiceStatus.PARTIALLY_PAID)
 
 
@@ -28,6 +33,10 @@ def derive_issued_status(total_minor: int, paid_minor: int) -> InvoiceStatus:
 
 def calculate_balance(status: InvoiceStatus, total_minor: int, paid_minor: int) -> int:
     return 0 if status is InvoiceStatus.VOID else max(total_minor - paid_minor, 0)
+
+
+def calculate_overpayment(status: InvoiceStatus, total_minor: int, paid_minor: int) -> int:
+    return paid_minor if status is InvoiceStatus.VOID else max(paid_minor - total_minor, 0)
 
 
 def count_overdue_days(status: InvoiceStatus, due_date: date, today: date) -> int:

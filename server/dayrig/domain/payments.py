@@ -18,6 +18,18 @@ class PaymentStatus(StrEnum):
     REFUNDED = auto()
 
 
+class ChargeStatus(StrEnum):
+    PENDING = auto()
+    SUCCEEDED = auto()
+    FAILED = auto()
+
+
+class ChargeFailure(StrEnum):
+    DECLINED = auto()
+    # The gateway refused the request or never received it, so the card was not tried.
+    NOT_PROCESSED = auto()
+
+
 PAYMENT_METHOD_LABELS = {
     PaymentMethod.CARD_APP: "Card",
     PaymentMethod.CARD_WEB: "Card, online",

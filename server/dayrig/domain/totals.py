@@ -46,3 +46,9 @@ def calculate_totals(lines: Sequence[PricedLine], discount_minor: int, tax_rate_
     if largest_minor > MAX_AMOUNT_MINOR:
         raise TotalTooLargeError(total_minor=largest_minor, limit_minor=MAX_AMOUNT_MINOR)
     return Totals(subtotal_minor, tax_minor, total_minor)
+
+
+def calculate_deposit(total_minor: int, deposit_minor: int | None, deposit_pct: Decimal | None) -> int:
+    if deposit_pct:
+        return round_half_up(total_minor * Fraction(deposit_pct) / 100)
+    return min(deposit_minor or 0, total_minor)

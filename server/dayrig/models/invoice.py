@@ -2,13 +2,22 @@ from datetime import date, datetime
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from dayrig.domain.invoice_status import InvoiceStatus, SyncStatus, calculate_balance, count_overdue_days
+from dayrig.domain.invoice_status import (
+    InvoiceStatus,
+    SyncFailure,
+    SyncStatus,
+    calculate_balance,
+    calculate_overpayment,
+    count_overdue_days,
+)
+from dayrig.domain.payments import ChargeStatus
 from dayrig.domain.tokens import generate_token
 from dayrig.models.base import MinorUnits, build_scoped_foreign_key
 from dayrig.models.payment import Payment
+from dayrig.models.payment_attempt import PaymentAttempt
 from dayrig.models.priced_record import PricedRecord
 
 if TYPE_CHECKING:
@@ -27,6 +36,7 @@ class Invoice(PricedRecord):
         CheckConstraint("paid_minor >= 0", name="paid_minor"),
         Index(None, "business_id", "status", "number", postgresql_include=["due_date", "total_minor", "paid_minor"]),
         Index(None, "business_id", "issued_at"),
+        Index("ix_invoices_sync_failed", "business_id", "number", postgresql_where=text("sync_status = 'failed'")),
     )
 
     number: Mapped[int]
@@ -37,8 +47,13 @@ class Invoice(PricedRecord):
     public_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
     issued_at: Mapped[datetime | None]
     voided_at: Mapped[datetime | None]
+    # True on a draft that takes a job's deposit. It keeps the job's pricing until it is issued or voided.
+    follows_job: Mapped[bool] = mapped_column(default=False)
     accounting_id: Mapped[str | None]
     sync_status: Mapped[SyncStatus] = mapped_column(default=SyncStatus.NONE)
+    sync_failure: Mapped[SyncFailure | None]
+    # Incremented by each sync request, so that the worker detects a change made during its calls.
+    sync_request_count: Mapped[int] = mapped_column(default=0)
 
     jobs: Mapped[list["Job"]] = relationship(
         primaryjoin="Invoice.id == foreign(Job.invoice_id)", back_populates="invoice"
@@ -46,6 +61,17 @@ class Invoice(PricedRecord):
     payments: Mapped[list[Payment]] = relationship(
         primaryjoin="Invoice.id == foreign(Payment.invoice_id)", order_by=Payment.created_at, back_populates="invoice"
     )
+    attempts: Mapped[list[PaymentAttempt]] = relationship(
+        primaryjoin="Invoice.id == foreign(PaymentAttempt.invoice_id)", back_populates="invoice"
+    )
+
+    @property
+    def pending_attempt(self) -> PaymentAttempt | None:
+        return next((attempt for attempt in self.attempts if attempt.status is ChargeStatus.PENDING), None)
+
+    @property
+    def overpaid_minor(self) -> int:
+        return calculate_overpayment(self.status, self.total_minor, self.paid_minor)
 
     @property
     def balance_minor(self) -> int:

@@ -24,15 +24,21 @@ class Payment(BusinessRecord):
         CheckConstraint("amount_minor > 0", name="amount_minor"),
         Index(None, "business_id", "created_at", postgresql_include=["amount_minor"]),
         Index(None, "business_id", "refunded_at", postgresql_where=text("refunded_at IS NOT NULL")),
+        Index(None, "refund_pending", postgresql_where=text("refund_pending")),
     )
 
     invoice_id: Mapped[UUID] = mapped_column(index=True)
     amount_minor: Mapped[MinorUnits]
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.SUCCEEDED)
+    is_deposit: Mapped[bool] = mapped_column(default=False)
+    # Both are null on a payment that staff recorded.
     processor_ref: Mapped[str | None]
+    payment_account_id: Mapped[str | None]
     reference: Mapped[str] = mapped_column(default="")
     public_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
+    # True while the gateway has not answered a refund request.
+    refund_pending: Mapped[bool] = mapped_column(default=False)
     refunded_at: Mapped[datetime | None]
 
     invoice: Mapped["Invoice"] = relationship(

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
@@ -17,7 +18,7 @@ class LineItemInput(RequestModel):
 
 
 class PricingInput(RequestModel):
-    line_items: list[LineItemInput] = Field(default_factory=list, max_length=MAX_LINE_ITEMS)
+    line_items: Sequence[LineItemInput] = Field(default_factory=list, max_length=MAX_LINE_ITEMS)
     discount_minor: AmountMinor = 0
     tax_rate_pct: Percentage | None = Field(
         default=None, description="Defaults to the record's current rate, or the business's on a new record."

@@ -38,7 +38,7 @@ def check_version(document: Document, version: int | None) -> None:
 
 
 def check_has_line_items(document: Document) -> None:
-    if not document.line_items:
+    if all(line.optional for line in document.line_items):
         raise LineItemsRequiredError()
 
 

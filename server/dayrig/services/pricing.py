@@ -4,7 +4,7 @@ from collections.abc import Iterable
 
 from sqlalchemy.orm import Session
 
-from dayrig.domain.totals import PricedLine, calculate_totals
+from dayrig.domain.totals import PricedLine, Totals, calculate_totals
 from dayrig.models.line_item import LineItem
 from dayrig.models.member import Member
 from dayrig.models.priced_record import PricedRecord
@@ -20,9 +20,14 @@ def list_billable_lines(record: PricedRecord) -> list[LineItem]:
     return [line for line in record.line_items if line.selected or not line.optional]
 
 
+def calculate_record_totals(record: PricedRecord, lines: Iterable[LineItem]) -> Totals:
+    """Total `lines` with the discount and tax rate of `record`."""
+    priced_lines = [PricedLine(line.qty, line.unit_price_minor, line.taxable) for line in lines]
+    return calculate_totals(priced_lines, record.discount_minor, record.tax_rate_pct)
+
+
 def update_totals(record: PricedRecord) -> None:
-    lines = [PricedLine(line.qty, line.unit_price_minor, line.taxable) for line in list_billable_lines(record)]
-    totals = calculate_totals(lines, record.discount_minor, record.tax_rate_pct)
+    totals = calculate_record_totals(record, list_billable_lines(record))
     record.subtotal_minor = totals.subtotal_minor
     record.tax_minor = totals.tax_minor
     record.total_minor = totals.total_minor
@@ -83,5 +88,5 @@ def copy_pricing(source: PricedRecord, target: PricedRecord) -> None:
 
 
 def derive_title(record: PricedRecord) -> str:
-    """Name untitled work after the first line of its first item."""
-    return record.line_items[0].description.splitlines()[0][:MAX_DERIVED_TITLE_LENGTH]
+    """Name untitled work after the first line of its first billable item."""
+    return list_billable_lines(record)[0].description.splitlines()[0][:MAX_DERIVED_TITLE_LENGTH]

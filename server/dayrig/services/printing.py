@@ -9,6 +9,7 @@ from dayrig.models.invoice import Invoice
 from dayrig.models.payment import Payment
 from dayrig.runtime import get_providers
 from dayrig.schemas.printable import PrintableDocument
+from dayrig.services.estimates.deposits import find_deposit
 from dayrig.services.rendering import STATIC_DIRECTORY, render_template
 
 FONT_PATH = "fonts/inter.woff2"
@@ -40,9 +41,8 @@ def render_printable(session: Session, business: Business, title: str, **context
 
 
 def render_estimate(session: Session, estimate: Estimate) -> PrintableDocument:
-    return render_printable(
-        session, estimate.business, f"Estimate {estimate.number}", kind="estimate", document=estimate
-    )
+    title, deposit = f"Estimate {estimate.number}", find_deposit(session, estimate)
+    return render_printable(session, estimate.business, title, kind="estimate", document=estimate, deposit=deposit)
 
 
 def render_invoice(session: Session, invoice: Invoice) -> PrintableDocument:

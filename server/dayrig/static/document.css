@@ -29,11 +29,56 @@
   border-bottom: 1px solid var(--divider);
 }
 
+label.line {
+  gap: 12px;
+  cursor: pointer;
+}
+
+label.line:active {
+  background: var(--background);
+}
+
+.line input {
+  display: grid;
+  flex: none;
+  place-content: center;
+  width: 24px;
+  height: 24px;
+  border: 2px solid var(--outline);
+  border-radius: 0;
+  background: var(--surface);
+  appearance: none;
+  cursor: inherit;
+}
+
+.line input:checked {
+  border-color: rgb(0 0 0 / 15%);
+  background: var(--brand);
+}
+
+.line input:checked::before {
+  width: 11px;
+  height: 5px;
+  border: solid var(--on-brand);
+  border-width: 0 0 2px 2px;
+  content: "";
+  transform: translateY(-2px) rotate(-45deg);
+}
+
+.line-text {
+  flex: 1;
+}
+
+.line-text > * {
+  display: block;
+}
+
 .line-description {
   font-weight: 600;
 }
 
 .line-total,
+.line-excluded,
 .total-row dd {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
@@ -92,6 +137,13 @@
 .signature-image path {
   stroke-width: 2;
   vector-effect: non-scaling-stroke;
+}
+
+/* The public page has its own payment section. */
+@media screen {
+  html:not(.printable) .printed-payment-details {
+    display: none;
+  }
 }
 
 @page {

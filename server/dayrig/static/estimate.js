@@ -1,3 +1,4 @@
+import { watchOptionalLines } from "./optional-lines.js";
 import { createSignaturePad } from "./signature-pad.js";
 
 const form = document.getElementById("approval");
@@ -5,6 +6,7 @@ const padElement = document.getElementById("signature-pad");
 const pad = createSignaturePad(padElement, form.elements.strokes);
 
 document.getElementById("signature-clear").addEventListener("click", pad.clear);
+watchOptionalLines(form);
 
 form.addEventListener("submit", (event) => {
   if (!pad.isEmpty()) return;

@@ -2,6 +2,7 @@ import math
 
 from dev.api_client import JsonObject
 from dev.demo.business import DemoBusiness, build_line_items
+from dev.fakes.payment_gateway import SUCCESS_CARD
 
 WATER_HEATER = {"50 gal water heater": "1", "Installation labor": "2.5", "Haul away old unit": "1"}
 SIGNATURE_STROKES = [
@@ -78,6 +79,44 @@ def seed_estimates(demo: DemoBusiness) -> None:
             advance_estimate(demo, estimate, last_step)
 
 
+def create_deposit_estimate(demo: DemoBusiness, customer: str, last_step: str) -> JsonObject:
+    optional_line = build_line_items({"Expansion tank": "1"})[0] | {"optional": True}
+    estimate = demo.owner.post_json(
+        "/estimates",
+        customerId=demo.customers[customer]["id"],
+        title="Water heater replacement",
+        lineItems=[*build_line_items(WATER_HEATER), optional_line],
+        discountMinor=10_000,
+        depositPct="25",
+    )
+    advance_estimate(demo, estimate, last_step)
+    return demo.owner.get_json(f"/estimates/{estimate['id']}")
+
+
+def seed_deposits(demo: DemoBusiness) -> None:
+    with demo.set_clock(-1, "11:00"):
+        create_deposit_estimate(demo, "Corner Café", "sent")
+        approved = create_deposit_estimate(demo, "Lakeside Diner", "approved")
+        demo.owner.post_json(
+            f"/estimates/{approved['id']}/deposit-charges",
+            method="card_phone",
+            amountMinor=approved["deposit"]["dueMinor"],
+            version=approved["version"],
+            source=SUCCESS_CARD.source,
+        )
+
+
+def connect_services(demo: DemoBusiness) -> None:
+    demo.owner.put_json(
+        "/payment-settings",
+        paymentAccountId="acct_demo",
+        paymentInstructions="Make checks payable to Whitfield Plumbing and mail them to 64 Foundry Street.",
+    )
+    demo.owner.put_json("/accounting/connection", realmId="realm_demo")
+
+
 def seed_billing(demo: DemoBusiness) -> None:
+    connect_services(demo)
     seed_invoices(demo)
     seed_estimates(demo)
+    seed_deposits(demo)

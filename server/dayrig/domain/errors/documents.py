@@ -15,7 +15,7 @@ class TotalTooLargeError(InvalidInputError):
 
 class LineItemsRequiredError(InvalidInputError):
     code = "line_items_required"
-    message = "lineItems must hold at least one item on a document that is sent."
+    message = "lineItems must hold at least one item that is not optional on a document that is sent."
     field = "lineItems"
 
 
@@ -32,7 +32,7 @@ class CustomerLockedError(ConflictError):
 
 class DocumentNotDeletableError(ConflictError):
     code = "document_not_deletable"
-    message = "Document {document_id} was sent or has payments, so it cannot be deleted."
+    message = "Document {document_id} was sent or has payments or card attempts, so it cannot be deleted."
 
 
 class ValidUntilPassedError(InvalidInputError):
@@ -49,6 +49,23 @@ class EstimateNotOpenError(ConflictError):
 class EstimateSupersededError(ConflictError):
     code = "estimate_superseded"
     message = "Estimate {estimate_id} has a newer revision, {latest_revision_id}."
+
+
+class UnknownOptionalLineError(InvalidInputError):
+    code = "unknown_optional_line"
+    message = "selectedLineIndexes holds an index that is not that of an optional line of estimate {estimate_id}."
+    field = "selectedLineIndexes"
+
+
+class OneCustomerRequiredError(InvalidInputError):
+    code = "one_customer_required"
+    message = "Exactly one of customerId and newCustomer must be set."
+    field = "customerId"
+
+
+class JobNotCompletedError(ConflictError):
+    code = "job_not_completed"
+    message = "Job {job_id} has status {status}; only a completed job can be checked out."
 
 
 class InvoiceClosedError(ConflictError):

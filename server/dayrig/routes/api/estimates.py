@@ -11,13 +11,17 @@ from dayrig.schemas.estimate import (
     EstimateDetail,
     EstimateInput,
     EstimateQuery,
+    EstimateQuote,
     EstimateSummary,
     EstimateUpdateInput,
+    SelectionInput,
 )
 from dayrig.schemas.message import SendInput
+from dayrig.schemas.payment import PaymentInput
 from dayrig.schemas.printable import PrintableDocument
 from dayrig.services import printing
-from dayrig.services.estimates import answers, editing, queries, sending
+from dayrig.services.estimates import answers, editing, options, queries, sending
+from dayrig.services.payments import deposits
 
 router = create_member_router("estimates")
 
@@ -57,12 +61,23 @@ def send_estimate(session: DatabaseSession, member: CurrentMember, id: UUID, bod
     return queries.describe_estimate(session, member, sending.send_estimate(session, member, id, body.channel))
 
 
+@router.post("/estimates/{id}/quote")
+def quote_estimate(session: DatabaseSession, member: CurrentMember, id: UUID, body: SelectionInput) -> EstimateQuote:
+    """Price a choice of optional lines before it is signed. Nothing is saved."""
+    return options.quote_selection(queries.get_estimate(session, member, id), body)
+
+
 @router.post("/estimates/{id}/approve")
 def approve_estimate(
     session: DatabaseSession, member: CurrentMember, id: UUID, body: ApprovalInput, ip: ClientIp
 ) -> EstimateDetail:
     """Approve on the member's phone, with the customer's signature."""
     return queries.describe_estimate(session, member, answers.approve_on_site(session, member, id, body, ip))
+
+
+@router.post("/estimates/{id}/deposit-payments", status_code=201)
+def record_deposit(session: DatabaseSession, member: CurrentMember, id: UUID, body: PaymentInput) -> EstimateDetail:
+    return queries.describe_estimate(session, member, deposits.record_deposit(session, member, id, body))
 
 
 @router.get("/estimates/{id}/printable")

@@ -17,6 +17,7 @@ from dayrig.schemas.invoice import (
 )
 from dayrig.schemas.message import SendInput
 from dayrig.schemas.printable import PrintableDocument
+from dayrig.schemas.qr_code import QrCode
 from dayrig.services import printing
 from dayrig.services.invoices import balances, editing, lifecycle, queries, sending
 
@@ -68,6 +69,12 @@ def send_invoice(session: DatabaseSession, member: CurrentMember, id: UUID, body
     return queries.describe_invoice(session, sending.send_invoice(session, member, id, body.channel))
 
 
+@router.post("/invoices/{id}/issue")
+def issue_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
+    """Issue a draft without sending it, which makes its public page and QR code work."""
+    return queries.describe_invoice(session, lifecycle.issue_invoice(session, member, id))
+
+
 @router.post("/invoices/{id}/void", dependencies=[can_manage])
 def void_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
     return queries.describe_invoice(session, lifecycle.void_invoice(session, member, id))
@@ -81,3 +88,8 @@ def duplicate_invoice(session: DatabaseSession, member: CurrentMember, id: UUID)
 @router.get("/invoices/{id}/printable")
 def render_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> PrintableDocument:
     return printing.render_invoice(session, queries.get_invoice(session, member, id))
+
+
+@router.get("/invoices/{id}/qr-code")
+def get_invoice_qr_code(session: DatabaseSession, member: CurrentMember, id: UUID) -> QrCode:
+    return sending.build_invoice_qr_code(session, queries.get_invoice(session, member, id))

@@ -3,38 +3,63 @@ from contextlib import suppress
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Response
+from fastapi import APIRouter, Form, Query, Response
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from dayrig.domain.errors.documents import EstimateNotOpenError, StaleVersionError
+from dayrig.domain.estimate_status import UNANSWERED_STATUSES
 from dayrig.routes.dependencies import ClientIp, DatabaseSession
 from dayrig.routes.pages import PublicToken, list_invalid_fields, redirect_to_page, render_page
-from dayrig.schemas.estimate import ApprovalForm, WebApprovalInput
+from dayrig.routes.pay_pages import charge_and_redirect, render_pay_page
+from dayrig.schemas.estimate import ApprovalForm, SelectionInput, WebApprovalInput
 from dayrig.schemas.fields import LongText
+from dayrig.schemas.payment import PayPageQuery, WebChargeForm
 from dayrig.services.estimates import answers
+from dayrig.services.estimates.deposits import find_deposit
+from dayrig.services.estimates.options import build_quote, quote_selection
 from dayrig.services.estimates.queries import get_public_estimate
+from dayrig.services.payments.pay_panel import build_deposit_panel
+from dayrig.services.payments.web_charges import pay_deposit_on_web
 
 router = APIRouter()
 
 
 def render_estimate_page(
-    session: Session, token: str, form: ApprovalForm, errors: Collection[str] = (), status_code: int = HTTPStatus.OK
+    session: Session,
+    token: str,
+    form: ApprovalForm,
+    errors: Collection[str] = (),
+    status_code: int = HTTPStatus.OK,
+    query: PayPageQuery | None = None,
 ) -> Response:
+    query = query or PayPageQuery()
     estimate = get_public_estimate(session, token)
-    return render_page(
+    deposit = find_deposit(session, estimate)
+    is_open = estimate.current_status in UNANSWERED_STATUSES
+    return render_pay_page(
         "pages/estimate.html",
-        business=estimate.business,
-        status_code=status_code,
-        document=estimate,
+        estimate,
+        build_deposit_panel(session, estimate, deposit, query.attempt),
+        query,
+        status_code,
+        quote=build_quote(estimate, form.selected_line_indexes) if is_open else None,
+        deposit=deposit,
         form=form,
         errors=errors,
     )
 
 
 @router.get("/e/{token}")
-def show_estimate(session: DatabaseSession, token: PublicToken) -> Response:
-    return render_estimate_page(session, token, ApprovalForm())
+def show_estimate(session: DatabaseSession, token: PublicToken, query: Annotated[PayPageQuery, Query()]) -> Response:
+    return render_estimate_page(session, token, ApprovalForm(), query=query)
+
+
+@router.get("/e/{token}/quote")
+def show_quote(session: DatabaseSession, token: PublicToken, selection: Annotated[SelectionInput, Query()]) -> Response:
+    estimate = get_public_estimate(session, token)
+    quote = quote_selection(estimate, selection)
+    return render_page("documents/quote.html", business=estimate.business, document=estimate, quote=quote)
 
 
 @router.post("/e/{token}/viewed", status_code=204)
@@ -67,3 +92,8 @@ def decline_estimate(
     with suppress(EstimateNotOpenError):
         answers.decline_estimate(session, token, reason)
     return redirect_to_page(f"/e/{token}")
+
+
+@router.post("/e/{token}/pay")
+def pay_deposit(session: DatabaseSession, token: PublicToken, form: Annotated[WebChargeForm, Form()]) -> Response:
+    return charge_and_redirect(session, f"/e/{token}", lambda: pay_deposit_on_web(session, token, form))

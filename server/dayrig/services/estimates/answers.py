@@ -14,9 +14,10 @@ from dayrig.models.estimate import Estimate
 from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.schemas.estimate import ApprovalInput
-from dayrig.services.documents import check_version
+from dayrig.services.estimates.options import apply_selection, check_selection
 from dayrig.services.estimates.queries import lock_estimate, lock_public_estimate, select_revision_ids
 from dayrig.services.estimates.sending import open_estimate
+from dayrig.services.invoices.job_drafts import lock_job_invoice, reprice_deposit_draft
 from dayrig.services.messages.staff_notifications import StaffNotification, list_members_with_permission, notify_members
 from dayrig.services.pricing import copy_pricing, derive_title
 from dayrig.services.records import add_row_lock
@@ -40,21 +41,25 @@ def record_answer(estimate: Estimate, status: EstimateStatus) -> None:
 def create_or_update_job(session: Session, estimate: Estimate) -> None:
     """Give the revision chain of `estimate` exactly one job, priced as `estimate`."""
     job = session.scalar(add_row_lock(select(Job).where(Job.estimate_id.in_(select_revision_ids(estimate)))))
+    invoice = lock_job_invoice(session, job) if job else None
     if job is None:
         job = Job(title=estimate.title or derive_title(estimate))
-    elif job.invoice_id or job.status is JobStatus.CANCELLED:
-        reason = "invoiced" if job.invoice_id else "cancelled"
+    elif job.status is JobStatus.CANCELLED or (invoice and not invoice.follows_job):
+        reason = "cancelled" if job.status is JobStatus.CANCELLED else "invoiced"
         title = f"Estimate {estimate.number} changes a job that is already {reason}"
         notify_office(session, estimate, NotificationKind.REVISION_NOT_APPLIED, title)
         return
     job.estimate_id = estimate.id
     copy_pricing(estimate, job)
     session.add(job)
+    if invoice:
+        reprice_deposit_draft(session, job, invoice)
 
 
 def approve_estimate(session: Session, estimate: Estimate, approval: ApprovalInput, ip: str | None) -> Estimate:
-    check_version(estimate, approval.version)
+    check_selection(estimate, approval)
     record_answer(estimate, EstimateStatus.APPROVED)
+    apply_selection(estimate, approval.selected_line_indexes)
     estimate.signature = build_signature(estimate, approval, ip)
     estimate.signature.signed_version = estimate.version
     create_or_update_job(session, estimate)

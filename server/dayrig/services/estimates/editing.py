@@ -4,13 +4,26 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from dayrig.domain.errors.documents import CustomerLockedError, DocumentNotDeletableError, EstimateSupersededError
+from dayrig.domain.errors.payments import DepositTooLargeError
 from dayrig.domain.estimate_status import EstimateStatus
 from dayrig.models.estimate import Estimate
 from dayrig.models.member import Member
 from dayrig.schemas.estimate import EstimateInput, EstimateUpdateInput
 from dayrig.services.documents import check_has_line_items, check_version, insert_document
 from dayrig.services.estimates.queries import get_latest_revision_id, lock_estimate
-from dayrig.services.pricing import apply_record_input, initialize_record
+from dayrig.services.pricing import apply_record_input, calculate_record_totals, initialize_record
+
+
+def check_largest_total(estimate: Estimate) -> None:
+    """Raise `TotalTooLargeError` on save if selecting every optional line would raise it on approval."""
+    calculate_record_totals(estimate, estimate.line_items)
+
+
+def apply_deposit(estimate: Estimate, estimate_input: EstimateInput) -> None:
+    if (estimate_input.deposit_minor or 0) > estimate.total_minor:
+        raise DepositTooLargeError(deposit_minor=estimate_input.deposit_minor, total_minor=estimate.total_minor)
+    estimate.deposit_minor = estimate_input.deposit_minor or None
+    estimate.deposit_pct = estimate_input.deposit_pct or None
 
 
 def build_estimate(session: Session, member: Member, estimate_input: EstimateInput) -> Estimate:
@@ -21,6 +34,8 @@ def build_estimate(session: Session, member: Member, estimate_input: EstimateInp
         valid_until=estimate_input.valid_until or business.today + timedelta(days=business.estimate_valid_days),
     )
     initialize_record(session, member, estimate, estimate_input)
+    check_largest_total(estimate)
+    apply_deposit(estimate, estimate_input)
     return estimate
 
 
@@ -53,6 +68,8 @@ def update_estimate(session: Session, member: Member, estimate_id: UUID, update:
         return create_revision(session, member, estimate, update)
 
     apply_record_input(session, member, estimate, update)
+    check_largest_total(estimate)
+    apply_deposit(estimate, update)
     estimate.title = update.title
     estimate.valid_until = update.valid_until or estimate.valid_until
     estimate.version += 1

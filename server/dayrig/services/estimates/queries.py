@@ -14,6 +14,7 @@ from dayrig.runtime import build_public_url
 from dayrig.schemas.base import Page
 from dayrig.schemas.estimate import EstimateDetail, EstimateFilter, EstimateQuery, EstimateSummary
 from dayrig.services.documents import select_public_documents
+from dayrig.services.estimates.deposits import find_deposit
 from dayrig.services.messages.log import list_messages
 from dayrig.services.pagination import AnyRow, fetch_page
 from dayrig.services.records import add_row_lock, fetch_one, get_record, lock_record
@@ -92,6 +93,7 @@ def describe_estimate(session: Session, member: Member, estimate: Estimate) -> E
     return EstimateDetail.from_record(
         estimate,
         status=estimate.current_status,
+        deposit=find_deposit(session, estimate),
         public_url=build_public_url(session, estimate.public_path),
         latest_revision_id=get_latest_revision_id(session, estimate),
         job_id=session.scalar(jobs.with_only_columns(Job.id)),

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, joinedload
 from dayrig.domain.invoice_status import InvoiceStatus, calculate_balance, count_overdue_days
 from dayrig.models.customer import Customer
 from dayrig.models.invoice import PUBLIC_PATH_PREFIX, Invoice
+from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.message import MessageLog
 from dayrig.runtime import build_public_url
@@ -17,8 +18,8 @@ from dayrig.services.documents import select_public_documents
 from dayrig.services.invoices.balances import IS_OPEN, build_overdue_condition
 from dayrig.services.messages.log import list_messages
 from dayrig.services.pagination import AnyRow, fetch_page
-from dayrig.services.records import fetch_one, get_record, lock_record
-from dayrig.services.visibility import select_visible_invoices
+from dayrig.services.records import add_row_lock, fetch_one, get_record, lock_record
+from dayrig.services.visibility import select_visible_invoices, select_visible_jobs
 
 SUMMARY_COLUMNS = (
     Invoice.id,
@@ -32,6 +33,7 @@ SUMMARY_COLUMNS = (
     Invoice.paid_minor,
     Invoice.due_date,
     Invoice.public_token,
+    Invoice.sync_failure,
     Invoice.created_at,
 )
 
@@ -45,12 +47,23 @@ def lock_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
     return lock_record(session, select_visible_invoices(member), invoice_id)
 
 
+def lock_invoice_with_jobs(session: Session, member: Member, invoice_id: UUID) -> Invoice:
+    """Lock an invoice for a change that also writes its jobs, which come first in the lock order."""
+    jobs = select_visible_jobs(member).where(Job.invoice_id == invoice_id).order_by(Job.id)
+    session.scalars(add_row_lock(jobs)).all()
+    return lock_invoice(session, member, invoice_id)
+
+
 def select_public_invoice(token: str) -> Select[Invoice]:
     return select_public_documents(Invoice).where(Invoice.public_token == token, Invoice.issued_at.is_not(None))
 
 
 def get_public_invoice(session: Session, token: str) -> Invoice:
     return fetch_one(session, select_public_invoice(token))
+
+
+def lock_public_invoice(session: Session, token: str) -> Invoice:
+    return fetch_one(session, add_row_lock(select_public_invoice(token)))
 
 
 def build_filter_condition(invoice_filter: InvoiceFilter, today: date) -> ColumnElement[bool]:

@@ -1,6 +1,8 @@
 {# The parts of an estimate, invoice or receipt, for the public page and the PDF alike.
-   Import it with context: `business`, `document`, `kind` and, for a receipt, `payment`. #}
-{% from "branding.html" import render_business_footer %}
+   Import it with context: `business`, `document`, `kind`, `deposit` for an estimate and `payment` for a receipt.
+   With a `quote`, an estimate's optional lines are checkboxes and its figures are the quote's. #}
+{% set is_quoting = quote is defined and quote is not none %}
+{% set totals = quote if is_quoting else document %}
 
 {% macro render_money(amount_minor) %}{{ format_money(amount_minor, document.currency, business.country) }}{% endmacro %}
 {% macro render_date(day) %}{{ format_date(day, business.country) }}{% endmacro %}
@@ -10,7 +12,7 @@
 <section class="headline">
   <h1>{{ title }} for <bdi>{{ document.customer.name }}</bdi></h1>
   <p class="headline-amount">
-    <span>{{ render_money(amount_minor) }}</span>
+    <span id="headline-amount" aria-live="polite">{{ render_money(amount_minor) }}</span>
     {% if badge %}<span class="badge {{ tone }}">{{ badge }}</span>{% endif %}
   </p>
   <p class="secondary">{{ caller() }}</p>
@@ -21,13 +23,13 @@
 {% if kind == "estimate" %}
   {% set status = document.current_status %}
   {% set badge, tone = {"approved": ("Approved", "success"), "declined": ("Declined", "danger"), "expired": ("Expired", "neutral")}.get(status, (none, none)) %}
-  {% call render_headline("Estimate " ~ document.number, document.total_minor, badge, tone) %}
+  {% call render_headline("Estimate " ~ document.number, totals.total_minor, badge, tone) %}
     {% if document.title %}<bdi>{{ document.title }}</bdi> · {% endif %}
     {% if status == "approved" %}Approved on {{ render_local_date(document.answered_at) }}{% else %}Valid until {{ render_date(document.valid_until) }}{% endif %}
   {% endcall %}
 {% elif kind == "receipt" %}
   {% set badge, tone = ("Refunded", "neutral") if payment.refunded_at else ("Received", "success") %}
-  {% call render_headline("Receipt", payment.amount_minor, badge, tone) %}
+  {% call render_headline("Deposit receipt" if payment.is_deposit else "Receipt", payment.amount_minor, badge, tone) %}
     Invoice {{ document.number }} · {{ PAYMENT_METHOD_LABELS[payment.method] }} · {{ render_local_date(payment.created_at) }}
   {% endcall %}
 {% elif document.status == "paid" %}
@@ -45,43 +47,84 @@
 <div class="total-row{{ ' emphasized' if is_emphasized }}"><dt>{{ label }}</dt><dd>{{ amount }}</dd></div>
 {% endmacro %}
 
+{% macro render_deposit_rows() %}
+{% set amount_minor = quote.deposit_minor if is_quoting else (deposit and deposit.amount_minor) %}
+{% if amount_minor %}
+  {% set label = "Deposit " ~ format_decimal(document.deposit_pct, business.country) ~ "%" if document.deposit_pct else "Deposit" %}
+  {% if document.status != "approved" %}
+    {{ render_total_row(label ~ ", due on approval", render_money(amount_minor)) }}
+  {% else %}
+    {% if deposit.paid_minor < amount_minor %}{{ render_total_row(label, render_money(amount_minor)) }}{% endif %}
+    {% if deposit.paid_minor %}{{ render_total_row("Deposit paid", render_money(deposit.paid_minor)) }}{% endif %}
+  {% endif %}
+{% endif %}
+{% endmacro %}
+
+{% macro render_payment_rows() %}
+{% for item in document.payments %}
+  {% set label = "Deposit paid" if item.is_deposit else PAYMENT_METHOD_LABELS[item.method] %}
+  {{ render_total_row(label ~ " · " ~ render_local_date(item.created_at), "−" ~ render_money(item.amount_minor)) }}
+  {% if item.refunded_at %}{{ render_total_row("Refunded · " ~ render_local_date(item.refunded_at), render_money(item.amount_minor)) }}{% endif %}
+{% endfor %}
+{% if document.overpaid_minor %}
+  {{ render_total_row("Overpaid", render_money(document.overpaid_minor), true) }}
+{% elif document.payments %}
+  {{ render_total_row("Due after the work" if document.follows_job else "Balance due", render_money(document.balance_minor), true) }}
+{% endif %}
+{% endmacro %}
+
 {% macro render_totals() %}
-<dl class="totals">
-  {% if document.discount_minor or document.tax_minor %}
-  {{ render_total_row("Items", render_money(document.subtotal_minor + document.discount_minor)) }}
+<dl id="totals" class="totals">
+  {% if document.discount_minor or totals.tax_minor %}
+  {{ render_total_row("Items", render_money(totals.subtotal_minor + document.discount_minor)) }}
   {% endif %}
   {% if document.discount_minor %}{{ render_total_row("Discount", "−" ~ render_money(document.discount_minor)) }}{% endif %}
-  {% if document.tax_minor %}
-  {{ render_total_row("Tax " ~ format_decimal(document.tax_rate_pct, business.country) ~ "%", render_money(document.tax_minor)) }}
+  {% if totals.tax_minor %}
+  {{ render_total_row("Tax " ~ format_decimal(document.tax_rate_pct, business.country) ~ "%", render_money(totals.tax_minor)) }}
   {% endif %}
-  {{ render_total_row("Total", render_money(document.total_minor), true) }}
-  {% if kind != "estimate" and document.payments %}
-    {% for item in document.payments %}
-      {{ render_total_row(PAYMENT_METHOD_LABELS[item.method] ~ ", " ~ render_local_date(item.created_at), "−" ~ render_money(item.amount_minor)) }}
-      {% if item.refunded_at %}{{ render_total_row("Refunded, " ~ render_local_date(item.refunded_at), render_money(item.amount_minor)) }}{% endif %}
-    {% endfor %}
-    {{ render_total_row("Balance due", render_money(document.balance_minor), true) }}
-  {% endif %}
+  {{ render_total_row("Total", render_money(totals.total_minor), true) }}
+  {{ render_deposit_rows() if kind == "estimate" else render_payment_rows() }}
 </dl>
+{% endmacro %}
+
+{% macro render_line_content(line) %}
+<span class="line-text">
+  <span class="line-description user-text" dir="auto">{{ line.description }}</span>
+  <span class="secondary">
+    {% if line.optional %}{{ "Added option" if line.selected else "Optional" }} · {% endif %}
+    {% if line.service_date %}{{ render_date(line.service_date) }} · {% endif %}
+    {{ format_decimal(line.qty, business.country) }} × {{ render_money(line.unit_price_minor) }}
+    {% if document.tax_rate_pct and not line.taxable %} · No tax{% endif %}
+  </span>
+</span>
+{% if not line.optional or line.selected %}
+<span class="line-total">{{ render_money(line.total_minor) }}</span>
+{% elif document.status == "approved" %}
+<span class="line-excluded secondary">Not included</span>
+{% else %}
+<span class="line-total">+{{ render_money(line.total_minor) }}</span>
+{% endif %}
 {% endmacro %}
 
 {% macro render_items() %}
 <section class="card items" aria-label="Items">
   <ul>
     {% for line in document.line_items %}
-    <li class="line">
-      <div>
-        <p class="line-description user-text" dir="auto">{{ line.description }}</p>
-        <p class="secondary">
-          {% if line.service_date %}{{ render_date(line.service_date) }} · {% endif %}
-          {{ format_decimal(line.qty, business.country) }} × {{ render_money(line.unit_price_minor) }}
-          {% if document.tax_rate_pct and not line.taxable %} · No tax{% endif %}
-        </p>
-      </div>
-      <p class="line-total">{{ render_money(line.total_minor) }}</p>
+    {% if line.optional and is_quoting %}
+    <li>
+      <label class="line">
+        <input type="checkbox" form="approval" name="selectedLineIndexes" value="{{ line.position }}" autocomplete="off" disabled{{ " checked" if line.position in quote.selected_line_indexes }}>
+        {{ render_line_content(line) }}
+      </label>
     </li>
+    {% else %}
+    <li class="line">{{ render_line_content(line) }}</li>
+    {% endif %}
     {% endfor %}
   </ul>
+  {% if is_quoting %}
+  <p id="quote-error" class="notice danger" role="alert" hidden>The total couldn't be updated. Check your connection and try again.</p>
+  {% endif %}
   {{ render_totals() }}
 </section>
 {% endmacro %}
@@ -107,6 +150,13 @@
   <h2 class="section-label">Signed</h2>
   <div class="card signature-image" role="img" aria-label="Signature">{{ render_signature_svg(document.signature.strokes) | safe }}</div>
   <p class="secondary"><bdi>{{ document.signature.signer_name }}</bdi>, {{ render_local_date(document.signature.signed_at) }}</p>
+</section>
+{% endif %}
+{% if kind == "invoice" and document.balance_minor and (business.payment_instructions or business.payment_link) %}
+<section class="printed-payment-details">
+  <h2 class="section-label">How to pay</h2>
+  <p class="user-text" dir="auto">{{ business.payment_instructions }}</p>
+  {% if business.payment_link %}<a href="{{ business.payment_link }}" rel="noreferrer">{{ business.payment_link }}</a>{% endif %}
 </section>
 {% endif %}
 {% for label, text in (("Notes", document.notes), ("Terms", business.terms)) if text %}

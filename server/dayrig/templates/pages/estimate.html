@@ -8,11 +8,14 @@
 
 {% block head %}
 {{ super() }}
+<link rel="stylesheet" href="/static/pay.css">
 {% if is_open %}<script type="module" src="/static/estimate.js"></script>{% endif %}
 {% endblock %}
 
 {% block notice %}
-{% if status == "approved" %}
+{% if panel.due_minor %}
+<p class="notice success" role="status">Thank you for your approval. One step is left: <a href="#pay">the {{ format_money(panel.due_minor, document.currency, business.country) }} deposit</a>.</p>
+{% elif status == "approved" %}
 <p class="notice success" role="status">Thank you. <bdi>{{ business.name }}</bdi> has your approval and will be in touch.</p>
 {% elif status == "declined" %}
 <p class="notice neutral" role="status">You declined this estimate. If you change your mind, ask <bdi>{{ business.name }}</bdi> to send it again.</p>
@@ -25,7 +28,7 @@
 
 {% block actions %}
 {% if is_open %}
-<form id="approval" class="stack" method="post" action="{{ document.public_path }}/approve" data-viewed-url="{{ document.public_path }}/viewed">
+<form id="approval" class="stack" method="post" action="{{ document.public_path }}/approve" data-viewed-url="{{ document.public_path }}/viewed" data-quote-url="{{ document.public_path }}/quote" data-page-url="{{ document.public_path }}">
   <input type="hidden" name="version" value="{{ document.version }}">
   <input type="hidden" name="strokes" value="{{ '[]' if 'strokes' in errors else form.strokes }}">
   {{ render_field("signerName", "Your full name", form.signer_name, "Enter your name." if "signer_name" in errors, autocomplete="name", maxlength=200, required="") }}
@@ -41,7 +44,7 @@
   </div>
   <div class="action-bar">
     <button type="button" class="button" popovertarget="decline">Decline</button>
-    <button class="button primary">Approve {{ format_money(document.total_minor, document.currency, business.country) }}</button>
+    <button id="approve" class="button primary">Approve {{ format_money(quote.total_minor, document.currency, business.country) }}</button>
   </div>
 </form>
 <dialog id="decline" popover aria-labelledby="decline-title">
@@ -54,5 +57,8 @@
     </div>
   </form>
 </dialog>
+{% elif panel.due_minor or refusal %}
+{% set pay_title = "Pay the deposit" %}
+{% include "documents/pay_panel.html" %}
 {% endif %}
 {% endblock %}

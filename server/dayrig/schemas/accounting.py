@@ -1,0 +1,6 @@
+from dayrig.schemas.base import RequestModel
+from dayrig.schemas.fields import Name
+
+
+class AccountingConnectionInput(RequestModel):
+    realm_id: Name
