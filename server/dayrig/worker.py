@@ -8,11 +8,13 @@ from celery import Celery
 from dayrig.providers.registry import load_providers
 from dayrig.runtime import create_database_engine, create_session_factory
 from dayrig.services import background
+from dayrig.services.live_updates import register_change_publisher
 from dayrig.settings import Settings
 
 settings = Settings()
 engine = create_database_engine(settings.database_url)
 session_factory = create_session_factory(engine, settings, load_providers(settings))
+register_change_publisher(session_factory)
 
 app = Celery("dayrig", broker=settings.redis_url)
 app.conf.update(task_ignore_result=True, broker_connection_max_retries=None)

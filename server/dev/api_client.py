@@ -1,10 +1,11 @@
-"""An in-process API client, for the demo data and the tests."""
+"""API clients for the demo data and the tests."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
 
+import httpx2
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
@@ -18,19 +19,19 @@ JsonObject = dict[str, Any]
 
 @contextmanager
 def serve_in_process(app: FastAPI) -> Iterator[FastAPI]:
-    """Run the lifespan of `app` on one event loop, which every `ApiClient` shares as real clients would."""
-    with TestClient(app) as lifespan_client:
-        app.state.portal = lifespan_client.portal
+    """Run the lifespan of `app` on one event loop, which every `ApiClient` shares. A nested call reuses that loop."""
+    if hasattr(app.state, "lifespan_client"):
         yield app
+        return
+    with TestClient(app) as app.state.lifespan_client:
+        try:
+            yield app
+        finally:
+            del app.state.lifespan_client
 
 
-class ApiClient(TestClient):
-    """Needs `serve_in_process`. Relative paths start at `/api/v1`. The `*_json` methods raise on an error status."""
-
-    def __init__(self, app: FastAPI) -> None:
-        super().__init__(app, base_url="http://testserver/api/v1")
-        self.api_app = app
-        self.portal = app.state.portal
+class JsonClient(httpx2.Client):
+    """The `*_json` methods raise on an error status."""
 
     def request_json(self, method: str, path: str, body: JsonObject | None = None) -> JsonObject:
         response = self.request(method, path, json=body)
@@ -48,11 +49,33 @@ class ApiClient(TestClient):
     def put_json(self, path: str, **body: object) -> JsonObject:
         return self.request_json("PUT", path, body)
 
+    def patch_json(self, path: str, **body: object) -> JsonObject:
+        return self.request_json("PATCH", path, body)
+
+    def get_token(self) -> str:
+        return self.headers["Authorization"].removeprefix("Bearer ")
+
     def set_token(self, token: str) -> None:
         self.headers["Authorization"] = f"Bearer {token}"
 
     def get_member_id(self) -> str:
         return str(self.get_json("/me")["member"]["id"])
+
+
+class ApiClient(TestClient, JsonClient):
+    """Calls `app` in this process, inside `serve_in_process`. Relative paths start at `/api/v1`."""
+
+    def __init__(self, app: FastAPI) -> None:
+        super().__init__(app, base_url="http://testserver/api/v1")
+        self.api_app = app
+        self.portal = app.state.lifespan_client.portal
+        self.app_state.update(app.state.lifespan_client.app_state)
+
+
+def sign_in(app: FastAPI, email: str, password: str) -> ApiClient:
+    client = ApiClient(app)
+    client.set_token(client.post_json("/auth/sign-in", email=email, password=password)["token"])
+    return client
 
 
 def sign_up(app: FastAPI, email: str, password: str, name: str) -> ApiClient:

@@ -9,6 +9,7 @@ class Channel(StrEnum):
 
 class MessageEvent(StrEnum):
     JOB_REMINDER = auto()
+    JOB_RESCHEDULED = auto()
     EN_ROUTE = auto()
     ESTIMATE_SENT = auto()
     INVOICE_SENT = auto()
@@ -38,6 +39,7 @@ class NotificationKind(StrEnum):
     JOB_MOVED = auto()
     JOB_UNASSIGNED = auto()
     JOB_CANCELLED = auto()
+    JOB_REMINDER = auto()
     ESTIMATE_APPROVED = auto()
     ESTIMATE_DECLINED = auto()
     REVISION_NOT_APPLIED = auto()
@@ -53,3 +55,5 @@ class TargetType(StrEnum):
     ESTIMATE = auto()
     INVOICE = auto()
     BOOKING = auto()
+    # The recipient's own schedule. `target_id` is their member id.
+    SCHEDULE = auto()

@@ -9,6 +9,10 @@ class Role(StrEnum):
     TECHNICIAN = auto()
 
 
+# Completes the sentence "You are invited as ...".
+ROLE_PHRASES = {Role.ADMIN: "an admin", Role.DISPATCHER: "a dispatcher", Role.TECHNICIAN: "a technician"}
+
+
 class Permission(StrEnum):
     """Actions beyond what every member may do on the jobs assigned to them."""
 

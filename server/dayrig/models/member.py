@@ -22,8 +22,14 @@ class Member(BusinessRecord):
     role: Mapped[Role]
     name: Mapped[str]
     phone: Mapped[str | None]
-    push_token: Mapped[str | None]
+    push_token: Mapped[str | None] = mapped_column(index=True)
+    # The `AuthSession` that registered `push_token`. Revoking it clears the token.
+    push_session_id: Mapped[UUID | None] = mapped_column(index=True)
     active: Mapped[bool] = mapped_column(default=True)
 
     business: Mapped[Business] = relationship()
     user: Mapped[User | None] = relationship()
+
+    @property
+    def email(self) -> str | None:
+        return self.user.email if self.user else None

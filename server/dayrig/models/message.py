@@ -1,24 +1,50 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from dayrig.domain.clock import get_utc_now
+from dayrig.domain.message_templates import RULE_DEFINITIONS, EventDefinition
 from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus, NotificationKind, TargetType
 from dayrig.models.base import BusinessRecord, build_scoped_foreign_key
 from dayrig.models.business import Business
+from dayrig.models.customer import Customer
+from dayrig.models.member import Member
 
 
 class NotificationRule(BusinessRecord):
     __tablename__ = "notification_rules"
-    __table_args__ = (UniqueConstraint("business_id", "event", "channel"),)
+    __table_args__ = (UniqueConstraint("id", "business_id"), UniqueConstraint("business_id", "event", "channel"))
 
     event: Mapped[MessageEvent]
     channel: Mapped[Channel]
     enabled: Mapped[bool]
     lead_minutes: Mapped[int | None]
     template: Mapped[str]
+
+    @property
+    def definition(self) -> EventDefinition:
+        return RULE_DEFINITIONS[self.event, self.channel]
+
+
+class RuleExecution(BusinessRecord):
+    """Records that a scan has run a rule for a job, estimate or invoice, so that no scan runs it again."""
+
+    __tablename__ = "rule_executions"
+    __table_args__ = (
+        UniqueConstraint("business_id", "id"),
+        UniqueConstraint("rule_id", "record_id", "reference_time"),
+        build_scoped_foreign_key("rule_id", "notification_rules"),
+    )
+
+    rule_id: Mapped[UUID]
+    record_id: Mapped[UUID]
+    # The job's `start`, the estimate's `sent_at` or the invoice's `due_date`. A new value runs the rule again.
+    reference_time: Mapped[datetime]
+
+    rule: Mapped[NotificationRule] = relationship(primaryjoin="foreign(RuleExecution.rule_id) == NotificationRule.id")
 
 
 class MessageLog(BusinessRecord):
@@ -31,7 +57,10 @@ class MessageLog(BusinessRecord):
         build_scoped_foreign_key("estimate_id", "estimates"),
         build_scoped_foreign_key("invoice_id", "invoices"),
         build_scoped_foreign_key("payment_id", "payments"),
-        Index(None, "business_id", "created_at"),
+        build_scoped_foreign_key("notification_id", "notifications", ondelete="CASCADE"),
+        build_scoped_foreign_key("rule_execution_id", "rule_executions", ondelete="CASCADE"),
+        Index(None, "business_id", "created_at", "id"),
+        Index(None, "business_id", "status", "created_at", "id"),
     )
 
     event: Mapped[MessageEvent | None]
@@ -50,8 +79,27 @@ class MessageLog(BusinessRecord):
     estimate_id: Mapped[UUID | None] = mapped_column(index=True)
     invoice_id: Mapped[UUID | None] = mapped_column(index=True)
     payment_id: Mapped[UUID | None] = mapped_column(index=True)
+    # Set on a message to staff.
+    notification_id: Mapped[UUID | None] = mapped_column(index=True)
+    # Set on a reminder or a follow-up.
+    rule_execution_id: Mapped[UUID | None] = mapped_column(index=True)
 
     business: Mapped[Business] = relationship()
+    customer: Mapped[Customer | None] = relationship(primaryjoin="foreign(MessageLog.customer_id) == Customer.id")
+    notification: Mapped["Notification | None"] = relationship(
+        primaryjoin="foreign(MessageLog.notification_id) == Notification.id"
+    )
+    rule_execution: Mapped[RuleExecution | None] = relationship(
+        primaryjoin="foreign(MessageLog.rule_execution_id) == RuleExecution.id"
+    )
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at is not None and self.expires_at <= get_utc_now()
+
+    @property
+    def can_resend(self) -> bool:
+        return self.failure in (MessageFailure.REJECTED, MessageFailure.UNREACHABLE) and not self.is_expired
 
 
 class Notification(BusinessRecord):
@@ -59,7 +107,10 @@ class Notification(BusinessRecord):
 
     __tablename__ = "notifications"
     __table_args__ = (
+        UniqueConstraint("id", "business_id"),
         build_scoped_foreign_key("member_id", "members"),
+        build_scoped_foreign_key("customer_id", "customers"),
+        Index(None, "member_id", postgresql_where=text("read_at IS NULL")),
         Index(None, "business_id", "member_id", "created_at", "id"),
     )
 
@@ -69,4 +120,7 @@ class Notification(BusinessRecord):
     body: Mapped[str]
     target_type: Mapped[TargetType]
     target_id: Mapped[UUID]
+    customer_id: Mapped[UUID | None] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
+
+    member: Mapped[Member] = relationship(primaryjoin="foreign(Notification.member_id) == Member.id")

@@ -26,6 +26,6 @@ class OutboxTask(Base):
     business_id: Mapped[UUID | None] = mapped_column(ForeignKey("businesses.id", ondelete="CASCADE"))
     kind: Mapped[TaskKind]
     # The record id or file key that the task's handler works on.
-    argument: Mapped[str]
+    argument: Mapped[str] = mapped_column(index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
     run_after: Mapped[datetime] = mapped_column(default=get_utc_now, index=True)

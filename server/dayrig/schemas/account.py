@@ -30,6 +30,10 @@ class PasswordChangeInput(RequestModel):
     new_password: NewPassword
 
 
+class PasswordConfirmationInput(RequestModel):
+    password: Password
+
+
 class SessionToken(ResponseModel):
     token: str
 

@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import datetime
 from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
@@ -29,6 +30,7 @@ CountryCode = Annotated[str, require_one_of(SUPPORTED_REGIONS, "an ISO 3166-1 al
 TimeZoneName = Annotated[str, require_one_of(available_timezones() - {"localtime", "Factory"}, "an IANA time zone")]
 HexColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$", to_upper=True)]
 DayCount = Annotated[int, Field(ge=0, le=365)]
+DocumentNumber = Annotated[int, Field(strict=True, ge=1, le=999_999_999)]
 
 
 class BusinessProfileInput(RequestModel):
@@ -79,3 +81,19 @@ class BusinessDetail(ResponseModel):
     payment_instructions: str
     payment_link: str | None
     accounting_realm_id: str | None
+
+
+class DocumentNumbersInput(RequestModel):
+    """An omitted number keeps its value."""
+
+    next_estimate_number: DocumentNumber | None = None
+    next_invoice_number: DocumentNumber | None = None
+
+
+class DocumentNumbers(ResponseModel):
+    next_estimate_number: int
+    next_invoice_number: int
+
+
+class BusinessDeletion(ResponseModel):
+    purge_at: datetime

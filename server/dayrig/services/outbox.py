@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from dayrig.domain.clock import get_utc_now
@@ -35,6 +35,11 @@ class TaskHandler:
 
 def enqueue_task(session: Session, kind: TaskKind, argument: UUID | str, business_id: UUID | None) -> None:
     session.add(OutboxTask(kind=kind, argument=str(argument), business_id=business_id))
+
+
+def cancel_task(session: Session, kind: TaskKind, argument: UUID) -> None:
+    """Delete the pending task, if any. If a worker is running it, wait for that attempt to finish."""
+    session.execute(delete(OutboxTask).where(OutboxTask.kind == kind, OutboxTask.argument == str(argument)))
 
 
 def claim_due_task(session: Session) -> OutboxTask | None:

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from dayrig.domain.errors.accounts import IncorrectPasswordError
 from dayrig.models.user import AuthSession, PasswordReset, User
 from dayrig.schemas.account import PasswordChangeInput
+from dayrig.services.accounts.revocation import revoke_sessions
 from dayrig.services.rate_limits import RateLimit, clear_hits, record_hit
 
 PASSWORD_ATTEMPT_LIMIT = RateLimit("password_attempt", max_hits=10, window=timedelta(minutes=15))
@@ -33,7 +34,7 @@ def set_password(session: Session, user: User, password: str, kept_session: Auth
     """Replace the password, and revoke the user's reset links and every session but `kept_session`."""
     user.password_hash = password_context.hash(password)
     kept_ids = [kept_session.id] if kept_session else []
-    session.execute(delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id.not_in(kept_ids)))
+    revoke_sessions(session, user.id, AuthSession.id.not_in(kept_ids))
     session.execute(delete(PasswordReset).where(PasswordReset.user_id == user.id))
     clear_hits(session, PASSWORD_ATTEMPT_LIMIT, user.email)
 

@@ -15,6 +15,7 @@ from dayrig.models.user import AuthSession, User
 from dayrig.runtime import get_settings
 from dayrig.schemas.account import SessionToken, SignInInput, SignUpInput
 from dayrig.services.accounts.passwords import password_context, verify_password
+from dayrig.services.accounts.revocation import revoke_sessions
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
@@ -84,9 +85,7 @@ def sign_in(session: Session, credentials: SignInInput) -> SessionToken:
 
 
 def sign_out(session: Session, identity: Identity) -> None:
-    session.delete(identity.auth_session)
-    if identity.member:
-        identity.member.push_token = None
+    revoke_sessions(session, identity.auth_session.user_id, AuthSession.id == identity.auth_session.id)
 
 
 def authenticate_token(session: Session, token: str) -> Identity:

@@ -41,7 +41,7 @@ def create_business(session: Session, user: User, setup: BusinessSetupInput) -> 
     session.add_all(DocumentCounter(business_id=business.id, document_type=type_) for type_ in DocumentType)
     create_default_rules(session, business)
     if setup.en_route_template:
-        validate_template(MessageEvent.EN_ROUTE, setup.en_route_template, field="enRouteTemplate")
+        validate_template(MessageEvent.EN_ROUTE, Channel.SMS, setup.en_route_template, field="enRouteTemplate")
         get_rule(session, business, MessageEvent.EN_ROUTE, Channel.SMS).template = setup.en_route_template
     for item in setup.catalog_items:
         create_catalog_item(session, owner, item)

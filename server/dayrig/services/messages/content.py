@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
-from dayrig.domain.message_templates import EVENT_DEFINITIONS, fill_template
+from dayrig.domain.message_templates import fill_template
 from dayrig.domain.messages import Channel
 from dayrig.models.message import NotificationRule
 
@@ -16,7 +16,7 @@ class MessageContent:
 
 def render_rule(rule: NotificationRule, values: Mapping[str, str]) -> MessageContent:
     """Fill the template of `rule`. A `link` value becomes an e-mail's button, and is always part of a text."""
-    definition = EVENT_DEFINITIONS[rule.event]
+    definition = rule.definition
     link = values.get("link")
     template = rule.template
     if rule.channel is not Channel.SMS:

@@ -24,6 +24,10 @@ class CustomerMessage:
     # Further `MessageLog` columns, such as `invoice_id` or `expires_at`.
     columns: Mapping[str, object] = field(default_factory=dict)
 
+    @property
+    def template_values(self) -> dict[str, str]:
+        return {"customer": self.customer.name, "business": self.business.name, **self.values}
+
 
 def get_recipient(customer: Customer, channel: Channel) -> str:
     if channel is Channel.SMS:
@@ -35,20 +39,24 @@ def get_recipient(customer: Customer, channel: Channel) -> str:
     return customer.email
 
 
-def queue_by_rule(session: Session, message: CustomerMessage, rule: NotificationRule) -> MessageLog:
-    business, customer = message.business, message.customer
-    content = render_rule(rule, {"customer": customer.name, "business": business.name, **message.values})
-    recipient = get_recipient(customer, rule.channel)
+def queue_by_rule(session: Session, message: CustomerMessage, rule: NotificationRule, **columns: object) -> MessageLog:
     return queue_message(
         session,
-        business,
+        message.business,
         rule.channel,
-        recipient,
-        content,
+        get_recipient(message.customer, rule.channel),
+        render_rule(rule, message.template_values),
         event=rule.event,
-        customer_id=customer.id,
+        customer_id=message.customer.id,
         **message.columns,
+        **columns,
     )
+
+
+def matches_message(logged_message: MessageLog, message: CustomerMessage, rule: NotificationRule) -> bool:
+    """Return whether queueing `message` now would give the recipient and body of `logged_message`."""
+    has_same_recipient = logged_message.to == get_recipient(message.customer, rule.channel)
+    return has_same_recipient and logged_message.body == render_rule(rule, message.template_values).body
 
 
 def send_requested_message(session: Session, message: CustomerMessage, channel: Channel) -> MessageLog:
@@ -57,20 +65,15 @@ def send_requested_message(session: Session, message: CustomerMessage, channel: 
 
 
 def list_automatic_rules(session: Session, message: CustomerMessage) -> list[NotificationRule]:
-    """Return the rules by which `message` can reach its customer, e-mail first."""
+    """Return the enabled rules by which `message` can reach its customer, e-mail first."""
     customer = message.customer
     if customer.messages_opted_out or customer.deleted_at:
         return []
-    rules = {rule.channel: rule for rule in session.scalars(select_rules(message.business, message.event))}
-    email_rule, sms_rule = rules[Channel.EMAIL], rules[Channel.SMS]
-    has_sms_sender = get_providers(session).sms_sender is not None
-
-    usable_rules = []
-    if customer.email and (email_rule.enabled or (sms_rule.enabled and not has_sms_sender)):
-        usable_rules.append(email_rule)
-    if customer.phone and sms_rule.enabled and has_sms_sender:
-        usable_rules.append(sms_rule)
-    return usable_rules
+    channels = [Channel.EMAIL] if customer.email else []
+    if customer.phone and get_providers(session).sms_sender:
+        channels.append(Channel.SMS)
+    rules = session.scalars(select_rules(message.business, message.event).where(NotificationRule.enabled)).all()
+    return [rule for channel in channels for rule in rules if rule.channel is channel]
 
 
 def send_on_preferred_channel(session: Session, message: CustomerMessage) -> MessageLog | None:

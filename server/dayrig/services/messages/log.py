@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import asdict
+from uuid import uuid4
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
@@ -13,20 +14,24 @@ from dayrig.services.messages.content import MessageContent
 from dayrig.services.outbox import enqueue_task
 
 
+def enqueue_delivery(session: Session, message: MessageLog) -> None:
+    """With no `SmsSender`, a text is logged as composed instead, and the phone opens its own composer with it."""
+    message.failure = None
+    if message.channel is Channel.SMS and get_providers(session).sms_sender is None:
+        message.status = MessageStatus.COMPOSED
+    else:
+        message.status = MessageStatus.QUEUED
+        enqueue_task(session, TaskKind.DELIVER_MESSAGE, message.id, message.business.id)
+
+
 def queue_message(
     session: Session, business: Business, channel: Channel, to: str, content: MessageContent, **columns: object
 ) -> MessageLog:
-    """Log a message with any further `MessageLog` `columns`, and enqueue its delivery.
-
-    With no `SmsSender`, a text is logged as composed, and the phone opens its own composer with it.
-    """
-    is_composed = channel is Channel.SMS and get_providers(session).sms_sender is None
-    status = MessageStatus.COMPOSED if is_composed else MessageStatus.QUEUED
-    message = MessageLog(business=business, channel=channel, to=to, status=status, **asdict(content), **columns)
+    """Log a message with any further `MessageLog` `columns`, and enqueue its delivery."""
+    message = MessageLog(id=uuid4(), business=business, channel=channel, to=to, **asdict(content), **columns)
+    enqueue_delivery(session, message)
     session.add(message)
     session.flush()
-    if not is_composed:
-        enqueue_task(session, TaskKind.DELIVER_MESSAGE, message.id, business.id)
     return message
 
 

@@ -1,7 +1,7 @@
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.message_templates import EVENT_DEFINITIONS
+from dayrig.domain.message_templates import RULE_DEFINITIONS
 from dayrig.domain.messages import Channel, MessageEvent
 from dayrig.models.business import Business
 from dayrig.models.message import NotificationRule
@@ -18,8 +18,7 @@ def create_default_rules(session: Session, business: Business) -> None:
             lead_minutes=definition.default_lead_minutes,
             template=definition.default_template,
         )
-        for event, definition in EVENT_DEFINITIONS.items()
-        for channel in (Channel.SMS, Channel.EMAIL)
+        for (event, channel), definition in RULE_DEFINITIONS.items()
     )
 
 

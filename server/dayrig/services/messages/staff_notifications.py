@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.messages import Channel, NotificationKind, TargetType
+from dayrig.domain.message_templates import fill_template
+from dayrig.domain.messages import Channel, MessageEvent, NotificationKind, TargetType
 from dayrig.domain.permissions import Permission, Role, has_permission
 from dayrig.models.business import Business
 from dayrig.models.member import Member
@@ -13,8 +14,13 @@ from dayrig.models.message import Notification
 from dayrig.runtime import get_providers
 from dayrig.services.messages.content import MessageContent
 from dayrig.services.messages.log import queue_message
+from dayrig.services.messages.rules import get_rule
 
 EMAIL_FALLBACK_KINDS = {NotificationKind.JOB_ASSIGNED, NotificationKind.BOOKING_RECEIVED}
+PUSH_RULE_EVENTS = {
+    NotificationKind.PAYMENT_RECEIVED: MessageEvent.PAYMENT_RECEIVED,
+    NotificationKind.BOOKING_RECEIVED: MessageEvent.BOOKING_RECEIVED,
+}
 
 
 @dataclass(frozen=True)
@@ -24,6 +30,8 @@ class StaffNotification:
     body: str
     target_type: TargetType
     target_id: UUID
+    # The customer that the text names. Erasure needs it if `target_id` is not, or may cease to be, their record.
+    customer_id: UUID | None = None
 
 
 def list_members_with_permission(session: Session, business: Business, permission: Permission) -> Sequence[Member]:
@@ -33,14 +41,30 @@ def list_members_with_permission(session: Session, business: Business, permissio
     ).all()
 
 
-def notify_members(session: Session, members: Iterable[Member], notification: StaffNotification) -> None:
-    """Add `notification` to each member's in-app list, and push it. With no `PushSender`, urgent kinds go by e-mail."""
+def queue_alert(session: Session, notification: Notification, **columns: object) -> None:
+    """Push `notification` as its rule says, if it has one. With no `PushSender`, urgent kinds go by e-mail."""
+    member, body = notification.member, notification.body
+    if event := PUSH_RULE_EVENTS.get(notification.kind):
+        rule = get_rule(session, member.business, event, Channel.PUSH)
+        if not rule.enabled:
+            return
+        body = fill_template(rule.template, {"details": body})
+
+    content = MessageContent(notification.title, body)
+    columns["notification"] = notification
     has_push_sender = get_providers(session).push_sender is not None
-    content = MessageContent(notification.title, notification.body)
-    push_data = {"targetType": notification.target_type, "targetId": str(notification.target_id)}
+    if has_push_sender and member.push_token:
+        columns["push_data"] = {"targetType": notification.target_type, "targetId": str(notification.target_id)}
+        queue_message(session, member.business, Channel.PUSH, member.push_token, content, **columns)
+    elif not has_push_sender and member.user and notification.kind in EMAIL_FALLBACK_KINDS:
+        queue_message(session, member.business, Channel.EMAIL, member.user.email, content, **columns)
+
+
+def notify_members(
+    session: Session, members: Iterable[Member], notification: StaffNotification, **columns: object
+) -> None:
+    """Add `notification` to each member's in-app list, and alert them with any further `MessageLog` `columns`."""
     for member in members:
-        session.add(Notification(business_id=member.business_id, member_id=member.id, **asdict(notification)))
-        if has_push_sender and member.push_token:
-            queue_message(session, member.business, Channel.PUSH, member.push_token, content, push_data=push_data)
-        elif not has_push_sender and member.user and notification.kind in EMAIL_FALLBACK_KINDS:
-            queue_message(session, member.business, Channel.EMAIL, member.user.email, content)
+        record = Notification(business_id=member.business_id, member=member, **asdict(notification))
+        session.add(record)
+        queue_alert(session, record, **columns)
