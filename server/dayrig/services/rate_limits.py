@@ -8,6 +8,7 @@ from dayrig.domain.clock import get_utc_now
 from dayrig.domain.errors.base import RateLimitedError
 from dayrig.domain.tokens import hash_token
 from dayrig.models.rate_limit_hit import RateLimitHit
+from dayrig.services.advisory_locks import acquire_advisory_lock
 
 
 @dataclass(frozen=True)
@@ -27,7 +28,7 @@ def record_hit(session: Session, limit: RateLimit, key: str) -> None:
     key_hash, now = limit.hash_key(key), get_utc_now()
     # A separate transaction keeps the hit when the request's own is rolled back.
     with Session(session.get_bind()) as hit_session, hit_session.begin():
-        hit_session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
+        acquire_advisory_lock(hit_session, key_hash)
         hit_count = hit_session.scalars(
             select(func.count()).where(RateLimitHit.key_hash == key_hash, RateLimitHit.expires_at > now)
         ).one()

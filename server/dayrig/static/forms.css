@@ -78,6 +78,12 @@ button {
   color: var(--on-brand);
 }
 
+.button.plain {
+  border-color: transparent;
+  background: none;
+  text-decoration: underline;
+}
+
 .button.destructive {
   border-color: var(--danger);
   background: var(--danger);

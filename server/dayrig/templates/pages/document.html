@@ -16,5 +16,6 @@
 {{ parts.render_closing() }}
 {% block actions %}{% endblock %}
 {{ parts.render_parties() }}
+<a class="button" href="/book/{{ business.booking_slug }}">Request more work</a>
 {{ render_business_footer(business) }}
 {% endblock %}

@@ -1,0 +1,7 @@
+from enum import StrEnum, auto
+
+
+class BookingStatus(StrEnum):
+    NEW = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
