@@ -113,6 +113,14 @@ def test_stopped_recurrence_has_no_later_occurrences(admin_client, schedule_job,
     assert list_scheduled_days(admin_client) == ["03-01"]
 
 
+def test_edit_does_not_resume_a_paused_recurrence(admin_client, occurrences):
+    change_recurrence(admin_client, occurrences[0], "pause")
+
+    edit_this_and_later(admin_client, occurrences[0], "2027-03-01 14:00")
+
+    assert list_scheduled_days(admin_client) == ["03-01"]
+
+
 def test_resume_generates_the_remaining_occurrences(admin_client, occurrences, set_clock):
     change_recurrence(admin_client, occurrences[0], "pause")
     set_clock("2027-03-16 08:00")

@@ -17,7 +17,7 @@ from dayrig.services.jobs.notifications import notify_assignees
 from dayrig.services.jobs.progress import mark_cancelled
 from dayrig.services.jobs.queries import lock_jobs
 from dayrig.services.records import lock_record
-from dayrig.services.recurrences.lifecycle import stop_generation
+from dayrig.services.recurrences.generation import stop_generation
 from dayrig.services.recurrences.occurrences import lock_recurrences
 from dayrig.services.visibility import select_visible_customers
 

@@ -44,8 +44,8 @@ def build_single_notification(assignee: Member, change: ScheduleChange) -> Staff
     title = f"Job {CHANGE_LABELS[change.kind]}"
     body = f"{job.title} · {job.customer.name} · {format_start(change.start, assignee.business)}"
     if change.kind is NotificationKind.JOB_UNASSIGNED:
-        return StaffNotification(change.kind, title, body, TargetType.SCHEDULE, assignee.id)
-    return StaffNotification(change.kind, title, body, TargetType.JOB, job.id)
+        return StaffNotification(change.kind, title, body, TargetType.SCHEDULE, assignee.id, job.customer_id)
+    return StaffNotification(change.kind, title, body, TargetType.JOB, job.id, job.customer_id)
 
 
 def build_summary_notification(assignee: Member, changes: Sequence[ScheduleChange]) -> StaffNotification:
@@ -56,7 +56,8 @@ def build_summary_notification(assignee: Member, changes: Sequence[ScheduleChang
     customers = changes[0].job.customer.name if customer_count == 1 else f"{customer_count} customers"
     first_start = min((change.start for change in changes if change.start), default=None)
     body = f"{customers} · From {format_start(first_start, assignee.business)}" if first_start else customers
-    return StaffNotification(kind, f"{len(changes)} jobs {label}", body, TargetType.SCHEDULE, assignee.id)
+    customer_id = changes[0].job.customer_id if customer_count == 1 else None
+    return StaffNotification(kind, f"{len(changes)} jobs {label}", body, TargetType.SCHEDULE, assignee.id, customer_id)
 
 
 def notify_assignees(session: Session, actor: Member, changes: Iterable[ScheduleChange]) -> None:

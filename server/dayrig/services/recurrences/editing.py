@@ -15,7 +15,7 @@ from dayrig.schemas.recurrence import RecurrenceInput
 from dayrig.services.jobs.notifications import ScheduleChange
 from dayrig.services.jobs.queries import lock_job
 from dayrig.services.jobs.scheduling import check_not_cancelled, finish_schedule_changes
-from dayrig.services.recurrences.generation import generate_occurrences
+from dayrig.services.recurrences.generation import generate_occurrences, start_generation
 from dayrig.services.recurrences.occurrences import lock_later_occurrences, lock_recurrences, update_occurrences
 from dayrig.services.recurrences.template import update_template
 from dayrig.services.visibility import select_visible_jobs
@@ -42,7 +42,7 @@ def build_rule(recurrence_input: RecurrenceInput, job_date: date) -> RecurrenceR
 
 
 def apply_recurrence(session: Session, job: Job, recurrence_input: RecurrenceInput) -> list[ScheduleChange]:
-    """Make `job` the template of the occurrences after it, creating or reactivating its recurrence as needed."""
+    """Make `job` the template of the occurrences after it. An ended recurrence restarts; a paused one does not."""
     if job.start is None:
         raise JobStartRequiredError()
     if job.customer.deleted_at:
@@ -55,9 +55,10 @@ def apply_recurrence(session: Session, job: Job, recurrence_input: RecurrenceInp
         job.occurrence_date = job_date
 
     recurrence = job.recurrence or Recurrence(business=job.business, customer=job.customer, notes="")
-    recurrence.status = RecurrenceStatus.ACTIVE
     recurrence.rule = rule
-    recurrence.start_date = recurrence.next_date = job.occurrence_date
+    recurrence.start_date = job.occurrence_date
+    if recurrence.status is not RecurrenceStatus.PAUSED:
+        start_generation(recurrence)
     update_template(recurrence, job, job.start)
     job.recurrence = recurrence
     session.flush()

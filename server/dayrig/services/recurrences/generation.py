@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from dayrig.domain.clock import get_utc_now
 from dayrig.domain.job_status import JobStatus
 from dayrig.domain.job_times import to_instant
-from dayrig.domain.recurrence import iterate_rule_dates
+from dayrig.domain.recurrence import RecurrenceStatus, iterate_rule_dates
 from dayrig.models.business import Business
 from dayrig.models.job import Job
 from dayrig.models.recurrence import Recurrence
@@ -18,6 +18,16 @@ from dayrig.services.recurrences.template import apply_template
 GENERATION_WINDOW = timedelta(weeks=14)
 SCAN_BATCH_SIZE = 200
 ONE_DAY = timedelta(days=1)
+
+
+def start_generation(recurrence: Recurrence) -> None:
+    recurrence.status = RecurrenceStatus.ACTIVE
+    recurrence.next_date = recurrence.start_date
+
+
+def stop_generation(recurrence: Recurrence, status: RecurrenceStatus) -> None:
+    recurrence.status = status
+    recurrence.next_date = None
 
 
 def get_window_end(recurrence: Recurrence) -> date:

@@ -14,7 +14,7 @@ from dayrig.services.jobs.notifications import notify_assignees
 from dayrig.services.jobs.progress import mark_cancelled
 from dayrig.services.jobs.scheduling import finish_schedule_changes
 from dayrig.services.recurrences.editing import lock_job_with_recurrence
-from dayrig.services.recurrences.generation import generate_occurrences
+from dayrig.services.recurrences.generation import generate_occurrences, start_generation, stop_generation
 from dayrig.services.recurrences.occurrences import is_unmodified, lock_later_occurrences, remove_occurrence
 
 
@@ -27,11 +27,6 @@ def get_recurrence(job: Job) -> Recurrence:
 def check_not_ended(recurrence: Recurrence) -> None:
     if recurrence.status is RecurrenceStatus.ENDED:
         raise RecurrenceEndedError(recurrence_id=recurrence.id)
-
-
-def stop_generation(recurrence: Recurrence, status: RecurrenceStatus) -> None:
-    recurrence.status = status
-    recurrence.next_date = None
 
 
 def pause_recurrence(session: Session, member: Member, job_id: UUID) -> Job:
@@ -51,8 +46,7 @@ def resume_recurrence(session: Session, member: Member, job_id: UUID, *, confirm
     job = lock_job_with_recurrence(session, member, job_id)
     recurrence = get_recurrence(job)
     check_not_ended(recurrence)
-    recurrence.status = RecurrenceStatus.ACTIVE
-    recurrence.next_date = recurrence.start_date
+    start_generation(recurrence)
     finish_schedule_changes(session, member, generate_occurrences(session, recurrence), confirm_overlap=confirm_overlap)
     return job
 
