@@ -9,6 +9,7 @@ from dayrig.models.estimate import Estimate
 from dayrig.models.invoice import Invoice
 from dayrig.models.job import Job
 from dayrig.models.priced_record import PricedRecord
+from dayrig.models.recurrence import Recurrence
 from dayrig.services.pricing import update_totals
 from dayrig.services.records import lock_record
 
@@ -34,4 +35,9 @@ def change_currency(session: Session, business: Business, currency: str) -> None
             if isinstance(record, Estimate) and record.deposit_minor:
                 record.deposit_minor = rescale_amount(record.deposit_minor)
             update_totals(record)
+    for recurrence in session.scalars(select(Recurrence).where(Recurrence.business_id == business.id)):
+        recurrence.discount_minor = rescale_amount(recurrence.discount_minor)
+        recurrence.line_items = [
+            line | {"unit_price_minor": rescale_amount(line["unit_price_minor"])} for line in recurrence.line_items
+        ]
     business.currency = currency
