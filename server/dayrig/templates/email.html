@@ -36,7 +36,7 @@
     {% if business %}
     <tr>
       <td style="padding:16px 24px;border-top:1px solid #E5E7EB;color:#566070;font-size:13px">
-        Questions? Reply to this e-mail{% if business.phone %} or call {{ format_phone(business.phone, business.country) }}{% endif %}.
+        Questions? Reply to this e-mail{% if business.phone %} or call <span style="white-space:nowrap">{{ format_phone(business.phone, business.country) }}</span>{% endif %}.
         {% if business.address %}<br>{{ business.address }}{% endif %}
       </td>
     </tr>

@@ -69,6 +69,12 @@ def test_preview_fills_every_offered_placeholder(admin_client):
         assert "{" not in admin_client.post_json(f"/notification-rules/{rule['id']}/preview", template=template)["body"]
 
 
+def test_preview_adds_no_link_to_event_without_one(admin_client):
+    path = get_rule_path(admin_client, "en_route", "sms")
+
+    assert admin_client.post_json(f"{path}/preview", template="From {business}")["body"] == "From Example Plumbing"
+
+
 def test_preview_counts_appended_link(admin_client):
     path = get_rule_path(admin_client, "invoice_sent", "sms")
 

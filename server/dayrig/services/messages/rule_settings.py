@@ -70,7 +70,7 @@ def update_rule(session: Session, member: Member, rule_id: UUID, change: Notific
     return rule
 
 
-def build_sample_values(session: Session, member: Member) -> dict[str, str]:
+def build_sample_values(session: Session, member: Member, event: MessageEvent) -> dict[str, str]:
     business = member.business
     day = business.today + timedelta(days=1)
     start = get_day_start(day, business.time_zone) + timedelta(hours=10)
@@ -83,6 +83,7 @@ def build_sample_values(session: Session, member: Member) -> dict[str, str]:
         "job": "Service visit",
         "service": "Service visit",
         "number": "1042",
+        "details": "Alex Morgan · " + ("Invoice 1042" if event is MessageEvent.PAYMENT_RECEIVED else "Service visit"),
         "arrival": "in about 15 minutes",
         "date": format_date(day, business.country),
         "time": format_time(start, business.time_zone, business.country),
@@ -96,9 +97,8 @@ def build_sample_values(session: Session, member: Member) -> dict[str, str]:
 def preview_rule(session: Session, member: Member, rule_id: UUID, template: str) -> MessagePreview:
     rule = get_record(session, select_business_rules(member), rule_id)
     validate_template(rule.event, rule.channel, template)
-    values = build_sample_values(session, member)
-    detail = f"Invoice {values['number']}" if rule.event is MessageEvent.PAYMENT_RECEIVED else values["service"]
+    values = build_sample_values(session, member, rule.event)
     draft_rule = NotificationRule(event=rule.event, channel=rule.channel, template=template)
-    content = render_rule(draft_rule, values | {"details": f"{values['customer']} · {detail}"})
+    content = render_rule(draft_rule, {name: values[name] for name in rule.definition.placeholders})
     segment_count = count_sms_segments(content.body) if rule.channel is Channel.SMS else None
     return MessagePreview.from_record(content, segment_count=segment_count)
