@@ -89,6 +89,8 @@ label.line:active {
 }
 
 .totals {
+  max-width: 26rem;
+  margin-left: auto;
   padding: 10px 16px;
   break-inside: avoid;
 }
@@ -169,7 +171,7 @@ label.line:active {
     padding-block: 8px;
   }
 
-  .line:not(:first-child) {
+  .line:not(.long) {
     break-inside: avoid;
   }
 

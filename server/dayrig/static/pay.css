@@ -53,6 +53,12 @@
   }
 }
 
+@media (min-width: 42.01rem) {
+  .pay-shortcut {
+    display: none;
+  }
+}
+
 @media print {
   .pay {
     display: none;

@@ -28,6 +28,12 @@ function listenToCardForm(form) {
   frame.src = frame.dataset.src;
 }
 
+function showShortcutWhileOffscreen(form) {
+  const shortcut = document.getElementById("pay-shortcut");
+  const updateShortcut = (entries) => (shortcut.hidden = entries.at(-1).isIntersecting || form.hidden);
+  new IntersectionObserver(updateShortcut, { rootMargin: "0px 0px -160px" }).observe(form);
+}
+
 async function isStillConfirming() {
   try {
     const response = await fetch(location.href);
@@ -47,7 +53,10 @@ async function reloadWhenSettled() {
 }
 
 const cardForm = document.getElementById("card-payment");
-if (cardForm) listenToCardForm(cardForm);
+if (cardForm) {
+  listenToCardForm(cardForm);
+  showShortcutWhileOffscreen(cardForm);
+}
 if (document.getElementById("card-confirming")) reloadWhenSettled();
 
 // The back/forward cache would restore the page in its processing state.

@@ -51,3 +51,9 @@ def test_void_invoice_page_asks_for_no_payment(admin_client, anonymous_client):
     invoice = admin_client.post_json(f"/invoices/{create_sent_invoice(admin_client)['id']}/void")
 
     assert "There is nothing to pay." in anonymous_client.get(invoice["publicUrl"]).text
+
+
+def test_void_allows_customer_deletion(admin_client):
+    invoice = admin_client.post_json(f"/invoices/{create_sent_invoice(admin_client)['id']}/void")
+
+    assert admin_client.delete(f"/customers/{invoice['customerId']}").status_code == 204

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session, joinedload
 
 from dayrig.domain.invoice_status import InvoiceStatus, calculate_balance, count_overdue_days
@@ -10,6 +10,8 @@ from dayrig.models.invoice import PUBLIC_PATH_PREFIX, Invoice
 from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.message import MessageLog
+from dayrig.models.payment import Payment
+from dayrig.models.payment_attempt import PaymentAttempt
 from dayrig.runtime import build_public_url
 from dayrig.schemas.base import Page
 from dayrig.schemas.invoice import InvoiceDetail, InvoiceFilter, InvoiceQuery, InvoiceSummary
@@ -52,6 +54,12 @@ def lock_invoice_with_jobs(session: Session, member: Member, invoice_id: UUID) -
     jobs = select_visible_jobs(member).where(Job.invoice_id == invoice_id).order_by(Job.id)
     session.scalars(add_row_lock(jobs)).all()
     return lock_invoice(session, member, invoice_id)
+
+
+def lock_parent_invoice(session: Session, record: Payment | PaymentAttempt) -> None:
+    """Take the invoice's row lock, which also guards `record`, and re-read both rows."""
+    lock_record(session, select(Invoice), record.invoice_id)
+    session.refresh(record)
 
 
 def select_public_invoice(token: str) -> Select[Invoice]:

@@ -14,8 +14,9 @@ from dayrig.domain.payments import ChargeFailure, ChargeStatus
 from dayrig.models.payment import Payment
 from dayrig.models.payment_attempt import PaymentAttempt
 from dayrig.runtime import get_providers
+from dayrig.services.invoices.queries import lock_parent_invoice
 from dayrig.services.payments.notifications import notify_of_failed_refund
-from dayrig.services.payments.refunds import lock_payment, submit_refund
+from dayrig.services.payments.refunds import submit_refund
 from dayrig.services.payments.settlement import apply_charge, fail_attempt
 
 logger = logging.getLogger(__name__)
@@ -36,7 +37,7 @@ def reconcile_attempt(session: Session, attempt_id: UUID) -> None:
 
 def reconcile_refund(session: Session, payment_id: UUID) -> None:
     payment = session.get_one(Payment, payment_id)
-    lock_payment(session, payment)
+    lock_parent_invoice(session, payment)
     if not payment.refund_pending:
         return
     try:

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dayrig.domain.clock import get_utc_now
@@ -12,15 +11,9 @@ from dayrig.models.payment import Payment
 from dayrig.providers.errors import ProviderRejectedError, ProviderUnavailableError
 from dayrig.services.accounting.queue import enqueue_accounting_sync
 from dayrig.services.invoices.lifecycle import update_status
+from dayrig.services.invoices.queries import lock_parent_invoice
 from dayrig.services.payments.gateway import get_gateway
 from dayrig.services.payments.receipts import get_payment
-from dayrig.services.records import lock_record
-
-
-def lock_payment(session: Session, payment: Payment) -> None:
-    """Take the row lock of the payment's invoice, which guards both rows, and re-read them."""
-    lock_record(session, select(Invoice), payment.invoice_id)
-    session.refresh(payment)
 
 
 def submit_refund(session: Session, payment: Payment) -> None:
@@ -42,7 +35,7 @@ def submit_refund(session: Session, payment: Payment) -> None:
 
 def refund_payment(session: Session, member: Member, payment_id: UUID) -> Invoice:
     payment = get_payment(session, member, payment_id)
-    lock_payment(session, payment)
+    lock_parent_invoice(session, payment)
     if payment.refunded_at:
         raise PaymentAlreadyRefundedError(payment_id=payment.id)
     submit_refund(session, payment)

@@ -2,36 +2,28 @@
 
 from collections.abc import Mapping
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dayrig.domain.errors.payments import ChargeMismatchError, InvalidEventSignatureError
 from dayrig.domain.payments import ChargeFailure, ChargeStatus
-from dayrig.models.invoice import Invoice
 from dayrig.models.payment import Payment
 from dayrig.models.payment_attempt import PaymentAttempt
 from dayrig.providers.errors import ProviderRejectedError
 from dayrig.providers.payment_gateway import Charge
+from dayrig.services.invoices.queries import lock_parent_invoice
 from dayrig.services.payments.gateway import get_gateway
 from dayrig.services.payments.recording import add_payment
-from dayrig.services.records import lock_record
-
-
-def lock_attempt(session: Session, attempt: PaymentAttempt) -> None:
-    """Take the row lock of the attempt's invoice, which guards both rows, and re-read them."""
-    lock_record(session, select(Invoice), attempt.invoice_id)
-    session.refresh(attempt)
 
 
 def fail_attempt(session: Session, attempt: PaymentAttempt, failure: ChargeFailure) -> None:
-    lock_attempt(session, attempt)
+    lock_parent_invoice(session, attempt)
     if attempt.status is ChargeStatus.PENDING:
         attempt.status, attempt.failure = ChargeStatus.FAILED, failure
 
 
 def confirm_attempt(session: Session, attempt: PaymentAttempt, processor_ref: str) -> None:
     """Record the money once, even if `attempt` has failed or its invoice is paid or void by now."""
-    lock_attempt(session, attempt)
+    lock_parent_invoice(session, attempt)
     if attempt.status is ChargeStatus.SUCCEEDED:
         return
     payment = Payment(

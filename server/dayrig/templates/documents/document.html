@@ -25,7 +25,7 @@
   {% set badge, tone = {"approved": ("Approved", "success"), "declined": ("Declined", "danger"), "expired": ("Expired", "neutral")}.get(status, (none, none)) %}
   {% call render_headline("Estimate " ~ document.number, totals.total_minor, badge, tone) %}
     {% if document.title %}<bdi>{{ document.title }}</bdi> · {% endif %}
-    {% if status == "approved" %}Approved on {{ render_local_date(document.answered_at) }}{% else %}Valid until {{ render_date(document.valid_until) }}{% endif %}
+    {% if status in ("approved", "declined") %}{{ badge }} on {{ render_local_date(document.answered_at) }}{% else %}Valid until {{ render_date(document.valid_until) }}{% endif %}
   {% endcall %}
 {% elif kind == "receipt" %}
   {% set badge, tone = ("Refunded", "neutral") if payment.refunded_at else ("Received", "success") %}
@@ -118,7 +118,8 @@
       </label>
     </li>
     {% else %}
-    <li class="line">{{ render_line_content(line) }}</li>
+    {% set is_long = line.description | length > 600 or line.description.splitlines() | length > 8 %}
+    <li class="line{{ ' long' if is_long }}">{{ render_line_content(line) }}</li>
     {% endif %}
     {% endfor %}
   </ul>

@@ -2,7 +2,7 @@
 {% set has_other_ways = business.payment_instructions or business.payment_link %}
 <section id="pay" class="pay stack" aria-label="Payment">
   {% if refusal == "changed" %}
-  <p class="notice warning" role="alert">The amount changed while you had this page open. Your card was not charged. Check the new figures first.</p>
+  <p class="notice warning" role="alert">The figures changed while you had this page open. Your card was not charged. Check them, then pay.</p>
   {% elif refusal and not panel.due_minor %}
   <p class="notice neutral" role="status">There is nothing left to pay, so no new charge was made.</p>
   {% endif %}
@@ -35,6 +35,9 @@
     <span class="spinner" aria-hidden="true"></span>
     <h2>Processing your payment</h2>
     <p class="secondary">This takes a few seconds.</p>
+  </div>
+  <div id="pay-shortcut" class="action-bar pay-shortcut" hidden>
+    <a class="button primary" href="#pay">{{ pay_title }}</a>
   </div>
   {% elif not has_other_ways %}
   <p class="card pay-instructions">Contact <bdi>{{ business.name }}</bdi> to arrange payment.</p>
