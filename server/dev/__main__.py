@@ -7,7 +7,8 @@ import psycopg
 from dev.configuration import PREVIEW_PORT, create_dev_settings
 from dev.databases import prepare_database
 from dev.demo.logins import DEMO_LOGINS, DEMO_PASSWORD
-from dev.server import run_dev_server
+from dev.demo.seed import seed_demo_business
+from dev.server import create_dev_app, run_dev_server
 
 settings = create_dev_settings()
 
@@ -28,4 +29,7 @@ except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error
     cause = str(error).splitlines()[0]
     sys.exit(f"Missing prerequisite: PostgreSQL at DATABASE_URL, with a role that may create databases ({cause}).")
 
-run_dev_server(settings, on_ready=print_addresses)
+app = create_dev_app(settings)
+seed_demo_business(app)
+print_addresses()
+run_dev_server(app)

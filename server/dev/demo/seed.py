@@ -3,8 +3,11 @@ from fastapi import FastAPI
 from dayrig.services.accounts.sessions import find_user
 from dev.api_client import serve_in_process
 from dev.demo.billing import seed_billing
+from dev.demo.bookings import seed_bookings
 from dev.demo.business import create_demo_business
 from dev.demo.logins import OWNER
+from dev.demo.schedule import seed_schedule
+from dev.demo.staff import seed_staff
 
 
 def seed_demo_business(app: FastAPI) -> None:
@@ -15,3 +18,6 @@ def seed_demo_business(app: FastAPI) -> None:
     with serve_in_process(app):
         demo = create_demo_business(app)
         seed_billing(demo)
+        seed_schedule(demo)
+        seed_bookings(demo)
+        seed_staff(demo)

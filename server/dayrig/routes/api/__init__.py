@@ -1,20 +1,11 @@
+from importlib import import_module
+from pkgutil import iter_modules
+
 from fastapi import APIRouter
 
-from dayrig.routes.api import (
-    account,
-    auth,
-    business,
-    catalog,
-    customers,
-    estimates,
-    invoices,
-    jobs,
-    payments,
-    signatures,
-)
 from dayrig.schemas.base import ErrorResponse
 
 router = APIRouter(prefix="/api/v1", responses={"4XX": {"model": ErrorResponse}})
 
-for module in (auth, account, business, catalog, customers, estimates, jobs, invoices, payments, signatures):
-    router.include_router(module.router)
+for module in iter_modules(__path__):
+    router.include_router(import_module(f"{__name__}.{module.name}").router)

@@ -1,8 +1,9 @@
-from fastapi import APIRouter
+from importlib import import_module
+from pkgutil import iter_modules
 
-from dayrig.routes.public import estimates, invoices, logos, password_reset
+from fastapi import APIRouter
 
 router = APIRouter(include_in_schema=False)
 
-for module in (estimates, invoices, logos, password_reset):
-    router.include_router(module.router)
+for module in iter_modules(__path__):
+    router.include_router(import_module(f"{__name__}.{module.name}").router)
