@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+
+import { buildEventEntries, History } from "@/components/documents/History";
+import { PricedItems } from "@/components/lineItems/PricedItems";
+import { SignatureCard } from "@/components/signatures/SignatureCard";
+import { Banner } from "@/components/ui/Banner";
+import { NotesSection } from "@/components/ui/NotesSection";
+import { Section } from "@/components/ui/Section";
+import { EstimateBadge } from "@/components/ui/StatusBadges";
+import { SummaryPanel } from "@/components/ui/SummaryPanel";
+import type { EstimateDetail } from "@/lib/api/schema.generated";
+import { useFormatters } from "@/lib/hooks/useFormatters";
+import { t } from "@/lib/i18n";
+import { joinDetails } from "@/lib/i18n/formatters";
+
+function buildHistoryEntries({ viewedAt, answeredAt, signature, declineReason }: EstimateDetail) {
+  return [
+    ...buildEventEntries(viewedAt, { title: t("billing.estimate.viewed"), icon: "eye-outline", tone: "info" }),
+    ...buildEventEntries(
+      answeredAt,
+      signature
+        ? {
+            title: t("billing.estimate.approvedBy", { name: signature.signerName }),
+            icon: "checkmark",
+            tone: "success",
+          }
+        : { title: t("billing.estimate.declined"), subtitle: declineReason, icon: "close", tone: "danger" },
+    ),
+  ];
+}
+
+export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
+  const { formatMoney, formatDate } = useFormatters();
+  const { status, revision, latestRevisionId, signature } = estimate;
+  return (
+    <>
+      <SummaryPanel
+        label={revision > 1 ? t("billing.estimate.revision", { revision }) : t("billing.estimate.total")}
+        amount={formatMoney(estimate.totalMinor)}
+        badge={<EstimateBadge status={status} />}
+        detail={joinDetails(
+          estimate.customer.name,
+          estimate.title,
+          !estimate.answeredAt && t("billing.validUntil", { date: formatDate(estimate.validUntil) }),
+        )}
+      />
+      {status === "expired" && (
+        <Banner tone="warning" icon="time-outline" message={t("billing.estimate.expiredNotice")} />
+      )}
+      {latestRevisionId !== estimate.id && (
+        <Banner
+          tone="info"
+          message={t("billing.estimate.superseded")}
+          action={{
+            label: t("billing.estimate.openRevision"),
+            onPress: () => router.push(`/estimates/${latestRevisionId}`),
+          }}
+        />
+      )}
+      <Section title={t("lineItems.items")}>
+        <PricedItems record={estimate} />
+      </Section>
+      <NotesSection title={t("documents.notes")} text={estimate.notes} />
+      {signature && (
+        <Section title={t("billing.estimate.signature")}>
+          <SignatureCard signature={signature} />
+        </Section>
+      )}
+      <History document={estimate} entries={buildHistoryEntries(estimate)} />
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { router } from "expo-router";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { JobBadge } from "@/components/ui/StatusBadges";
+import type { JobSummary } from "@/lib/api/schema.generated";
+import { useFormatters } from "@/lib/hooks/useFormatters";
+import { joinDetails } from "@/lib/i18n/formatters";
+
+export function JobRow({ job }: { job: JobSummary }) {
+  const { formatDateTime } = useFormatters();
+  return (
+    <ListRow
+      title={job.customer.name}
+      subtitle={joinDetails(job.title, job.start && formatDateTime(job.start))}
+      trailing={<JobBadge status={job.status} />}
+      onPress={() => router.push(`/jobs/${job.id}`)}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from "expo-crypto";
+import * as z from "zod/mini";
+
+import type { LineItemDetail, PricingInput } from "@/lib/api/schema.generated";
+import { MAX_AMOUNT_MINOR } from "@/lib/domain/money";
+import { calculateTotals, type PricedLine, sumLineTotals, type Totals } from "@/lib/domain/totals";
+import { t } from "@/lib/i18n";
+
+export interface LineValues extends PricedLine {
+  description: string;
+}
+
+export interface EditableLine extends LineValues {
+  /** Identifies the row while it is edited. The server never sees it. */
+  key: string;
+}
+
+export interface Pricing {
+  lineItems: EditableLine[];
+  discountMinor: number;
+  taxRatePct: string;
+}
+
+export const pricingSchema = z.custom<Pricing>().check(
+  z.refine((pricing) => !hasExcessDiscount(pricing), t("errors.discount_too_large")),
+  z.refine(({ lineItems }) => sumLineTotals(lineItems) <= MAX_AMOUNT_MINOR, t("errors.total_too_large")),
+);
+
+export function createLine({ description, qty, unitPriceMinor, taxable }: LineValues): EditableLine {
+  return { key: randomUUID(), description, qty, unitPriceMinor, taxable };
+}
+
+/** Starts from a saved record, or from the business for a new one. */
+export function toPricing(source: {
+  taxRatePct: string;
+  lineItems?: LineItemDetail[];
+  discountMinor?: number;
+}): Pricing {
+  const { taxRatePct, lineItems = [], discountMinor = 0 } = source;
+  return { lineItems: lineItems.map(createLine), discountMinor, taxRatePct };
+}
+
+export function toPricingInput({ lineItems, ...pricing }: Pricing): PricingInput {
+  return { ...pricing, lineItems: lineItems.map(({ key, ...line }) => line) };
+}
+
+export function hasExcessDiscount({ lineItems, discountMinor }: Pricing): boolean {
+  return discountMinor > sumLineTotals(lineItems);
+}
+
+/** Removing an item can leave too large a discount. The editor flags it, and shows a total of zero meanwhile. */
+export function calculateLiveTotals({ lineItems, discountMinor, taxRatePct }: Pricing): Totals {
+  return calculateTotals(lineItems, Math.min(discountMinor, sumLineTotals(lineItems)), taxRatePct);
+}

@@ -1,0 +1,61 @@
+import { router, usePathname } from "expo-router";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useDestinations } from "@/components/navigation/destinations";
+import { BrandMark } from "@/components/ui/BrandMark";
+import { Row } from "@/components/ui/Flex";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import { t } from "@/lib/i18n";
+import { HEADER_HEIGHT, SIDEBAR_WIDTH, spacing } from "@/lib/theme/metrics";
+import { createStyles } from "@/lib/theme/theme";
+
+function openDestination(path: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(path);
+}
+
+export function Sidebar() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const selectedPath = `/${usePathname().split("/")[1]}`;
+  const destinations = useDestinations();
+
+  return (
+    <View style={styles.sidebar}>
+      <Row gap="md" style={[styles.brand, { paddingTop: insets.top, height: HEADER_HEIGHT + insets.top }]}>
+        <BrandMark size={28} />
+        <Text variant="header" color="onPanel">
+          {t("common.appName")}
+        </Text>
+      </Row>
+      <ScrollView role="tablist" contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        {destinations.map(({ name, path, icon, selectedIcon }) => {
+          const isSelected = path === selectedPath;
+          return (
+            <View key={name} style={[styles.item, isSelected && styles.selectedItem]}>
+              <ListRow
+                role="tab"
+                aria-selected={isSelected}
+                title={t(`navigation.${name}`)}
+                titleVariant={isSelected ? "rowTitle" : "body"}
+                leading={<Icon name={isSelected ? selectedIcon : icon} />}
+                isSelected={isSelected}
+                onPress={() => openDestination(path)}
+              />
+            </View>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sidebar: { width: SIDEBAR_WIDTH, backgroundColor: colors.surface, borderRightWidth: 1, borderColor: colors.divider },
+  brand: { paddingHorizontal: spacing.lg, backgroundColor: colors.panel },
+  item: { borderLeftWidth: 3, borderColor: colors.surface },
+  selectedItem: { borderColor: colors.primary },
+}));

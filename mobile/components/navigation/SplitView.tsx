@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { DetailPaneContext } from "@/components/navigation/useCloseScreen";
+import { Column, Row } from "@/components/ui/Flex";
+import { Screen } from "@/components/ui/Screen";
+import { useLayout } from "@/lib/hooks/useLayout";
+import { createStyles } from "@/lib/theme/theme";
+
+export interface ListSelection<T> {
+  selected: T | null;
+  select: (selection: T) => void;
+}
+
+interface SplitViewProps<T> {
+  /** The detail's route, which a narrow screen opens instead of the pane. */
+  getPath: (selection: T) => string;
+  renderList: (selection: ListSelection<T>) => ReactNode;
+  renderDetail: (selection: T) => ReactNode;
+  emptyDetail: ReactNode;
+}
+
+export function SplitView<T>({ getPath, renderList, renderDetail, emptyDetail }: SplitViewProps<T>) {
+  const styles = useStyles();
+  const { hasDetailPane } = useLayout();
+  const [selected, setSelected] = useState<T | null>(null);
+  if (!hasDetailPane) return renderList({ selected: null, select: (selection) => router.push(getPath(selection)) });
+
+  return (
+    <Row fill align="stretch">
+      <View style={styles.list}>{renderList({ selected, select: setSelected })}</View>
+      <DetailPaneContext value={() => setSelected(null)}>
+        <Column fill key={selected && getPath(selected)}>
+          {selected ? renderDetail(selected) : <Screen title="">{emptyDetail}</Screen>}
+        </Column>
+      </DetailPaneContext>
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  list: { width: 380, borderRightWidth: 1, borderColor: colors.divider },
+}));

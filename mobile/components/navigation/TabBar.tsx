@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MORE_DESTINATION, useDestinations } from "@/components/navigation/destinations";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { t } from "@/lib/i18n";
+import { createStyles } from "@/lib/theme/theme";
+
+export function TabBar({ selectedRouteName }: { selectedRouteName: string | undefined }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabs = [...useDestinations().filter((destination) => destination.tabRouteName), MORE_DESTINATION];
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, path, icon, selectedIcon, tabRouteName }) => {
+        const isSelected = tabRouteName === selectedRouteName;
+        const color = isSelected ? "text" : "secondaryText";
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            style={styles.tab}
+            onPress={() => router.navigate(path)}
+          >
+            {isSelected && <View style={styles.indicator} />}
+            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+            <Text variant="caption" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
+              {t(`navigation.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { flexDirection: "row", backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
+  tab: { flex: 1, height: 58, alignItems: "center", justifyContent: "center", gap: 1 },
+  indicator: { position: "absolute", top: -1, width: 28, height: 3, backgroundColor: colors.primary },
+  label: { fontSize: 11.5, letterSpacing: -0.1 },
+}));

@@ -1,0 +1,50 @@
+import { Dialog } from "react-native-paper";
+
+import { Button } from "@/components/ui/Button";
+import { Column, Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { t } from "@/lib/i18n";
+import { resolveConfirmation, useConfirmation } from "@/lib/store/confirmation";
+import { spacing } from "@/lib/theme/metrics";
+import { createStyles } from "@/lib/theme/theme";
+
+export function ConfirmationDialog() {
+  const styles = useStyles();
+  const { confirmation } = useConfirmation();
+  if (!confirmation) return null;
+
+  const { title, message, confirmLabel, cancelLabel = t("common.cancel"), isDestructive } = confirmation;
+  return (
+    <Dialog visible onDismiss={() => resolveConfirmation(false)} style={styles.dialog}>
+      <Column role="alertdialog" aria-label={title} gap="xl" style={styles.content}>
+        <Column gap="sm">
+          <Text variant="header" role="heading">
+            {title}
+          </Text>
+          <Text color="secondaryText">{message}</Text>
+        </Column>
+        <Row gap="sm" wrap>
+          <Button fill label={cancelLabel} onPress={() => resolveConfirmation(false)} />
+          <Button
+            fill
+            label={confirmLabel}
+            variant={isDestructive ? "destructive" : "primary"}
+            onPress={() => resolveConfirmation(true)}
+          />
+        </Row>
+      </Column>
+    </Dialog>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  dialog: {
+    width: "90%",
+    maxWidth: 420,
+    alignSelf: "center",
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  content: { margin: spacing.xl },
+}));

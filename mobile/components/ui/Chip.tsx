@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { type AccessibilityProps, ScrollView } from "react-native";
+
+import { Row } from "@/components/ui/Flex";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Action } from "@/lib/hooks/useAction";
+import { MIN_TOUCH_SIZE, spacing } from "@/lib/theme/metrics";
+import { createStyles } from "@/lib/theme/theme";
+
+interface ChipProps extends AccessibilityProps {
+  label: string;
+  onPress: Action;
+  icon?: IconName;
+  isSelected?: boolean;
+  fill?: boolean;
+}
+
+export function Chip({ label, icon, isSelected, fill, ...props }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.chip, isSelected && styles.selected, fill && styles.fill]} {...props}>
+      {icon && <Icon name={icon} size={16} />}
+      <Text variant="label" color={isSelected === false ? "secondaryText" : "text"} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the edges of the page. */
+export function ChipScroller({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface Choice<T> {
+  value: T;
+  label: string;
+}
+
+export interface ChoiceGroupProps<T> {
+  choices: Choice<T>[];
+  value: T | null;
+  onChange: (value: T) => void;
+  /** `segmented` shares the width equally. */
+  layout?: "segmented" | "scroll" | "wrap";
+}
+
+export function ChoiceGroup<T>({ choices, value, onChange, layout = "segmented" }: ChoiceGroupProps<T>) {
+  const chips = choices.map((choice) => (
+    <Chip
+      key={choice.label}
+      role="radio"
+      aria-checked={choice.value === value}
+      label={choice.label}
+      isSelected={choice.value === value}
+      fill={layout === "segmented"}
+      onPress={() => onChange(choice.value)}
+    />
+  ));
+  const group = (
+    <Row role="radiogroup" gap="sm" wrap={layout === "wrap"}>
+      {chips}
+    </Row>
+  );
+  return layout === "scroll" ? <ChipScroller>{group}</ChipScroller> : group;
+}
+
+const useStyles = createStyles((colors) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  selected: { backgroundColor: colors.accentTint, borderColor: colors.primary },
+  fill: { flex: 1, paddingHorizontal: spacing.xs },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,23 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import type { ColorName } from "@/lib/theme/colors";
+import { useColors } from "@/lib/theme/theme";
+import { type TextVariant, textVariants } from "@/lib/theme/typography";
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "center" | "right";
+}
+
+export function Text({ variant = "body", color, align, style, ...props }: TextProps) {
+  const colors = useColors();
+  const defaultColor = variant === "secondary" || variant === "section" ? "secondaryText" : "text";
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[textVariants[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
