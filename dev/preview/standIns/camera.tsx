@@ -1,0 +1,3 @@
+import type { CameraAdapter } from "@/lib/device/camera";
+
+export const browserCamera: CameraAdapter = {};

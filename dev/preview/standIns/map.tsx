@@ -1,0 +1,3 @@
+import type { MapAdapter } from "@/lib/device/map";
+
+export const browserMap: MapAdapter = {};

@@ -1,0 +1,3 @@
+import type { PushAdapter } from "@/lib/device/push";
+
+export const browserPush: PushAdapter = {};

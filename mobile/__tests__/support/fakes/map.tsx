@@ -1,0 +1,7 @@
+export function createFakeLocation() {
+  return {};
+}
+
+export function createFakeMap() {
+  return {};
+}

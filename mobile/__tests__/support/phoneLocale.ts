@@ -1,0 +1,6 @@
+import { getCalendars, getLocales } from "expo-localization";
+
+export function setPhoneLocale({ regionCode = "US", decimalSeparator = ".", timeZone = "America/New_York" } = {}) {
+  jest.mocked(getLocales).mockReturnValue([{ regionCode, decimalSeparator }]);
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone, uses24hourClock: false }]);
+}
