@@ -1,0 +1,13 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+
+export interface SecureStorageAdapter {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export const nativeSecureStorage: SecureStorageAdapter = {
+  getItem: getItemAsync,
+  setItem: setItemAsync,
+  removeItem: deleteItemAsync,
+};

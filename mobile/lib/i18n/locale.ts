@@ -1,0 +1,28 @@
+import { getCalendars, getLocales } from "expo-localization";
+
+export interface PhoneLocale {
+  /** English, with the conventions of the phone's region. */
+  languageTag: string;
+  country: string;
+  decimalSeparator: string;
+  timeZone: string;
+  uses24HourClock: boolean;
+}
+
+export function getPhoneLocale(): PhoneLocale {
+  const [locale] = getLocales();
+  const [calendar] = getCalendars();
+  const country = locale.regionCode ?? "US";
+  return {
+    languageTag: `en-${country}`,
+    country,
+    decimalSeparator: locale.decimalSeparator === "," ? "," : ".",
+    timeZone: calendar.timeZone ?? "UTC",
+    uses24HourClock: calendar.uses24hourClock ?? false,
+  };
+}
+
+/** Writes a decimal string such as "8.25" with the phone's separator. */
+export function formatDecimal(decimal: string): string {
+  return decimal.replace(".", getPhoneLocale().decimalSeparator);
+}

@@ -1,0 +1,37 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+
+import type { Page, PageFetcher } from "@/lib/api/pagination";
+
+export type PagedQuery<T> = UseInfiniteQueryResult<T[]>;
+
+interface PagedQueryOptions {
+  /** Shows the previous key's items while the new ones load, as a search should. */
+  keepsPreviousItems?: boolean;
+  enabled?: boolean;
+}
+
+function flattenPages<T>(data: InfiniteData<Page<T>>): T[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+export function usePagedQuery<T>(
+  queryKey: QueryKey,
+  fetchPage: PageFetcher<T>,
+  { keepsPreviousItems, enabled }: PagedQueryOptions = {},
+): PagedQuery<T> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages<T>,
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+    enabled,
+  });
+}
