@@ -12,7 +12,13 @@ ROUTE_TABLE_APP = create_app(create_dev_settings(), create_fake_providers(create
 OPENAPI = ROUTE_TABLE_APP.openapi()
 PATH_ID_PATTERN = re.compile(r"([\w-]+)/\{id\}")
 
-VALUES_BY_NAME = BUSINESS_PROFILE | {"password": PASSWORD, "strokes": STROKES, "qty": "1"}
+VALUES_BY_NAME = BUSINESS_PROFILE | {
+    "password": PASSWORD,
+    "strokes": STROKES,
+    "qty": "1",
+    "toDate": "2031-03-04",
+    "query": "Maple",
+}
 VALUES_BY_FORMAT = {"date": "2031-03-03", "date-time": "2031-03-03T15:00:00Z", "email": "sample@example.com"}
 VALUES_BY_TYPE = {"string": "sample text", "integer": 1, "number": 1, "boolean": False}
 
@@ -27,6 +33,15 @@ def resolve_schema(schema):
 def is_id_schema(schema):
     schema = resolve_schema(schema)
     return resolve_schema(schema.get("items", schema)).get("format") == "uuid"
+
+
+def list_id_fields(schema):
+    """Return the id fields of an object, and those of the objects that it requires."""
+    schema = resolve_schema(schema)
+    schema = resolve_schema(schema.get("items", schema))
+    properties = schema.get("properties", {})
+    nested_fields = [field for name in schema.get("required", []) for field in list_id_fields(properties[name])]
+    return [name for name in properties if is_id_schema(properties[name])] + nested_fields
 
 
 def build_value(name, schema, get_id, extra_field=None):
@@ -68,16 +83,15 @@ class Operation:
 
     def list_id_names(self):
         """Return the path's collections and the body's fields that hold a record id."""
-        properties = self.json_schema["properties"] if self.json_schema else {}
-        return PATH_ID_PATTERN.findall(self.path) + [
-            name for name, schema in properties.items() if is_id_schema(schema)
-        ]
+        return PATH_ID_PATTERN.findall(self.path) + (list_id_fields(self.json_schema) if self.json_schema else [])
 
     def build_parameters(self, location, get_id):
         return {
             parameter["name"]: build_value(parameter["name"], parameter["schema"], get_id)
             for parameter in self.definition.get("parameters", [])
-            if parameter["required"] and parameter["in"] == location and parameter["name"] != "id"
+            if (parameter["required"] or parameter["name"] == "query")
+            and parameter["in"] == location
+            and parameter["name"] != "id"
         }
 
     def send(self, client, get_id, extra_field=None):

@@ -3,6 +3,8 @@
 from functools import cached_property
 
 from tests import factories
+from tests.bookings.factories import create_booking
+from tests.payments.factories import connect_payment_account, post_charge
 
 
 class Records:
@@ -51,19 +53,61 @@ class Records:
     def payment(self):
         return factories.record_cash_payment(self.client, factories.create_invoice(self.client), 100)["payments"][0]
 
+    @cached_property
+    def payment_attempt(self):
+        return post_charge(connect_payment_account(self.client), factories.create_sent_invoice(self.client)).json()
+
+    @cached_property
+    def photo(self):
+        return self.client.post(f"/jobs/{self.job['id']}/photos", files={"file": factories.encode_image()}).json()
+
+    @cached_property
+    def note_conflict(self):
+        self.client.put_json(f"/jobs/{self.job['id']}/notes", notes="First", baseNotes="")
+        return self.client.put_json(f"/jobs/{self.job['id']}/notes", notes="Second", baseNotes="")["noteConflicts"][0]
+
+    @cached_property
+    def booking(self):
+        return create_booking(self.client)
+
+    @cached_property
+    def invitation(self):
+        return self.client.post_json("/invitations", email="invited@example.com", role="technician")
+
+    @cached_property
+    def notification_rule(self):
+        return self.client.get_json("/notification-rules")["items"][0]
+
+    @cached_property
+    def notification(self):
+        factories.create_approved_estimate(self.client)
+        return self.client.get_json("/notifications")["items"][0]
+
+    @cached_property
+    def message(self):
+        return factories.create_sent_invoice(self.client)["messages"][0]
+
 
 RECORD_NAMES = {
     name: attribute
     for attribute, names in {
-        "member": ["assigneeId"],
+        "member": ["members", "assigneeId"],
         "customer": ["customers", "customerId"],
         "address": ["addresses", "addressId"],
         "catalog_item": ["catalog-items"],
         "estimate": ["estimates"],
         "signature": ["signatures"],
-        "job": ["jobs"],
+        "job": ["jobs", "jobId", "jobIds"],
         "invoice": ["invoices"],
         "payment": ["payments"],
+        "payment_attempt": ["payment-attempts"],
+        "photo": ["photos"],
+        "note_conflict": ["note-conflicts"],
+        "booking": ["bookings"],
+        "invitation": ["invitations"],
+        "notification_rule": ["notification-rules"],
+        "notification": ["notifications"],
+        "message": ["messages"],
     }.items()
     for name in names
 }
