@@ -50,6 +50,14 @@ async def deduplicate_request(
     request.state.idempotency_record = record
 
 
+def store_response(request: Request, response: Response) -> None:
+    """Make `response` the answer to retries of `request`, if it has an `Idempotency-Key`."""
+    record: IdempotencyRecord | None = getattr(request.state, "idempotency_record", None)
+    if record is not None:
+        record.status_code = response.status_code
+        record.response_body = bytes(response.body)
+
+
 class IdempotentRoute(APIRoute):
     """Stores the response beside its `Idempotency-Key` before the request's transaction commits."""
 
@@ -61,10 +69,7 @@ class IdempotentRoute(APIRoute):
                 response = await handle_request(request)
             except DuplicateRequestError as duplicate:
                 return duplicate.response
-            record: IdempotencyRecord | None = getattr(request.state, "idempotency_record", None)
-            if record is not None:
-                record.status_code = response.status_code
-                record.response_body = bytes(response.body)
+            store_response(request, response)
             return response
 
         return handle_request_once

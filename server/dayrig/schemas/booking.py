@@ -51,7 +51,7 @@ class BookingContext:
 class BookingInput(RequestModel):
     """Validation needs a `BookingContext`."""
 
-    name: Annotated[Name, Field(min_length=1)]
+    name: Name
     phone: str
     email: OptionalEmail
     address: AddressLine

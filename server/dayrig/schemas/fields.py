@@ -35,7 +35,7 @@ def convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
-Name = Annotated[str, constrain_text(200, min_length=1), AfterValidator(collapse_whitespace)]
+Name = Annotated[str, constrain_text(200, min_length=1), AfterValidator(collapse_whitespace), Field(min_length=1)]
 ShortText = Annotated[str, constrain_text(200), AfterValidator(collapse_whitespace)]
 AddressLine = Annotated[str, constrain_text(500, min_length=1)]
 LongText = Annotated[str, constrain_text(10_000)]

@@ -2,11 +2,12 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query, Request
+from fastapi import Query, Request, Response
 from sqlalchemy.orm import Session
 
 from dayrig.models.payment_attempt import PaymentAttempt
 from dayrig.routes.dependencies import CurrentMember, DatabaseSession
+from dayrig.routes.idempotency import store_response
 from dayrig.routes.member_router import create_member_router
 from dayrig.schemas.payment import CardForm, CardFormQuery, ChargeInput, PaymentAttemptDetail
 from dayrig.services.payments import charges, deposits, gateway
@@ -17,9 +18,7 @@ router = create_member_router("payments")
 def submit_charge(request: Request, session: Session, attempt: PaymentAttempt, source: str) -> PaymentAttemptDetail:
     # `submit_attempt` also commits the Idempotency-Key. With the pending attempt as its provisional response,
     # a retry during the gateway call or after a crash gets that attempt to poll. The final response replaces it.
-    if record := getattr(request.state, "idempotency_record", None):
-        record.status_code = HTTPStatus.CREATED
-        record.response_body = PaymentAttemptDetail.from_record(attempt).model_dump_json().encode()
+    store_response(request, Response(PaymentAttemptDetail.from_record(attempt).model_dump_json(), HTTPStatus.CREATED))
     charges.submit_attempt(session, attempt, source)
     return PaymentAttemptDetail.from_record(attempt)
 

@@ -2,16 +2,15 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from dayrig.domain.customer_search import build_search_text, build_sort_name
 from dayrig.domain.errors.base import NotFoundError
-from dayrig.domain.phone import format_phone, normalize_phone
+from dayrig.domain.phone import normalize_phone
 from dayrig.domain.search import normalize_search_text
 from dayrig.models.customer import Address, Customer
 from dayrig.models.member import Member
 from dayrig.schemas.customer import AddressInput, CustomerInput
 from dayrig.services.records import lock_record
 from dayrig.services.visibility import select_visible_customers
-
-MAX_SORT_NAME_LENGTH = 200
 
 
 def get_address(customer: Customer, address_id: UUID) -> Address:
@@ -23,10 +22,9 @@ def get_address(customer: Customer, address_id: UUID) -> Address:
 
 def update_search_columns(customer: Customer, country: str) -> None:
     """Call after any change to the name, phone, e-mail or addresses of `customer`."""
-    phones = [customer.phone, format_phone(customer.phone, country).replace(" ", "")] if customer.phone else []
-    values = [customer.name, customer.email or "", *phones, *(address.line for address in customer.addresses)]
-    customer.search_text = normalize_search_text(" ".join(values))
-    customer.sort_name = normalize_search_text(customer.name)[:MAX_SORT_NAME_LENGTH]
+    address_lines = [address.line for address in customer.addresses]
+    customer.search_text = build_search_text(customer.name, customer.phone, customer.email, address_lines, country)
+    customer.sort_name = build_sort_name(customer.name)
 
 
 def clear_outdated_pin(address: Address, new_line: str) -> None:
