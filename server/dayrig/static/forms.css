@@ -20,7 +20,7 @@
   display: block;
   width: 100%;
   min-height: 48px;
-  padding: 11px 12px;
+  padding: 10px 12px;
   border: 1px solid var(--outline);
   border-radius: 0;
   background: var(--surface);

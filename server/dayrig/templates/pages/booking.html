@@ -33,11 +33,11 @@
 {% endif %}
 <form class="card stack booking-form" method="post" action="/book/{{ business.booking_slug }}">
   {{ render_field("serviceText", "What do you need?", form.service_text, "Describe the work in up to 4,000 characters." if "service_text" in errors, type="textarea", rows=3, maxlength=4000, dir="auto", required="") }}
-  {{ render_field("address", "Address", form.address, "Enter the address where the work is needed." if "address" in errors, autocomplete="street-address", maxlength=500, dir="auto", required="") }}
   <div class="field-pair">
+    {{ render_field("address", "Address", form.address, "Enter the address where the work is needed." if "address" in errors, autocomplete="street-address", maxlength=500, dir="auto", required="") }}
     {{ render_field("preferredDate", "Preferred date", form.preferred_date, "Choose today or a later date." if "preferred_date" in errors, type="date", hint="optional", min=business.today) }}
-    {{ render_field("name", "Your name", form.name, "Enter your name." if "name" in errors, autocomplete="name", maxlength=200, dir="auto", required="") }}
   </div>
+  {{ render_field("name", "Your name", form.name, "Enter your name." if "name" in errors, autocomplete="name", maxlength=200, dir="auto", required="") }}
   <div class="field-pair">
     {{ render_field("phone", "Phone", form.phone, "Enter a full number with its area code." if "phone" in errors, type="tel", autocomplete="tel", maxlength=50, required="") }}
     {{ render_field("email", "E-mail", form.email, "Enter an address like name@example.com." if "email" in errors, type="email", hint="optional", autocomplete="email", maxlength=254) }}
