@@ -1,0 +1,110 @@
+from datetime import datetime
+from fractions import Fraction
+
+from sqlalchemy import Row, func, select
+from sqlalchemy.orm import Session
+
+from dayrig.domain.clock import get_date_range_bounds
+from dayrig.domain.estimate_status import EstimateStatus
+from dayrig.domain.invoice_status import InvoiceStatus
+from dayrig.domain.money import round_half_up
+from dayrig.domain.reports.aging import InvoiceAge
+from dayrig.domain.reports.periods import Period, choose_interval, get_previous_period, list_intervals, resolve_preset
+from dayrig.models.business import Business
+from dayrig.models.estimate import Estimate
+from dayrig.models.invoice import Invoice
+from dayrig.models.job import Job
+from dayrig.models.member import Member
+from dayrig.schemas.report import ReportQuery, ReportSummary, TechnicianJobCount
+from dayrig.services.reports.outstanding import sum_outstanding_by_age
+from dayrig.services.reports.revenue import list_revenue_buckets
+
+
+def calculate_percentage(numerator: int, denominator: int) -> int | None:
+    if denominator <= 0:
+        return None
+    magnitude = round_half_up(Fraction(100 * abs(numerator), denominator))
+    return magnitude if numerator >= 0 else -magnitude
+
+
+def resolve_period(business: Business, query: ReportQuery) -> Period:
+    if query.from_date and query.to_date:
+        return Period(query.from_date, query.to_date)
+    return resolve_preset(query.preset, business.today)
+
+
+def count_estimates(session: Session, business: Business, start: datetime, end: datetime) -> Row[int, int]:
+    # Only an approved estimate gets revisions, so revision 1 holds its chain's first send and its outcome.
+    return session.execute(
+        select(
+            func.count().label("sent_count"),
+            func.count().filter(Estimate.status == EstimateStatus.APPROVED).label("approved_count"),
+        )
+        .where(Estimate.business_id == business.id, Estimate.revision == 1)
+        .where(Estimate.sent_at >= start, Estimate.sent_at < end)
+    ).one()
+
+
+def count_completed_jobs(
+    session: Session, business: Business, start: datetime, end: datetime
+) -> list[TechnicianJobCount]:
+    rows = session.execute(
+        select(Member.id.label("member_id"), Member.name, func.count().label("job_count"))
+        .join_from(Job, Job.assignee)
+        .where(Job.business_id == business.id, Job.completed_at >= start, Job.completed_at < end)
+        .group_by(Member.id)
+        .order_by(func.count().desc(), Member.name, Member.id)
+    )
+    return [TechnicianJobCount.from_record(row) for row in rows]
+
+
+def sum_issued_invoices(session: Session, business: Business, start: datetime, end: datetime) -> Row[int, int, int]:
+    return session.execute(
+        select(
+            func.count().label("invoice_count"),
+            func.coalesce(func.sum(Invoice.total_minor), 0).label("total_minor"),
+            func.coalesce(func.sum(Invoice.tax_minor), 0).label("tax_minor"),
+        )
+        .where(Invoice.business_id == business.id, Invoice.status != InvoiceStatus.VOID)
+        .where(Invoice.issued_at >= start, Invoice.issued_at < end)
+    ).one()
+
+
+def build_summary(session: Session, member: Member, query: ReportQuery) -> ReportSummary:
+    business = member.business
+    period = resolve_period(business, query)
+    previous_period = get_previous_period(period)
+    interval = choose_interval(period, query.interval)
+    start, end = get_date_range_bounds(period.from_date, period.to_date, business.time_zone)
+
+    buckets = list_revenue_buckets(session, business, period, interval)
+    revenue_minor = sum(bucket.revenue_minor for bucket in buckets)
+    previous_revenue_minor = sum(bucket.previous_revenue_minor for bucket in buckets)
+    age_groups = sum_outstanding_by_age(session, member)
+    estimates = count_estimates(session, business, start, end)
+    technicians = count_completed_jobs(session, business, start, end)
+    invoices = sum_issued_invoices(session, business, start, end)
+
+    return ReportSummary(
+        from_date=period.from_date,
+        to_date=period.to_date,
+        previous_from_date=previous_period.from_date,
+        previous_to_date=previous_period.to_date,
+        interval=interval,
+        available_intervals=list_intervals(period),
+        revenue_minor=revenue_minor,
+        previous_revenue_minor=previous_revenue_minor,
+        revenue_change_pct=calculate_percentage(revenue_minor - previous_revenue_minor, previous_revenue_minor),
+        revenue_buckets=buckets,
+        outstanding_minor=sum(group.balance_minor for group in age_groups),
+        overdue_minor=sum(group.balance_minor for group in age_groups if group.age is not InvoiceAge.NOT_DUE),
+        outstanding_by_age=age_groups,
+        sent_estimate_count=estimates.sent_count,
+        approved_estimate_count=estimates.approved_count,
+        approval_rate_pct=calculate_percentage(estimates.approved_count, estimates.sent_count),
+        completed_job_count=sum(technician.job_count for technician in technicians),
+        jobs_by_technician=technicians,
+        issued_invoice_count=invoices.invoice_count,
+        invoiced_minor=invoices.total_minor,
+        tax_invoiced_minor=invoices.tax_minor,
+    )
