@@ -25,6 +25,7 @@ export interface ListRowProps extends AccessibilityProps {
   /** Below the subtitle. */
   children?: ReactNode;
   onPress?: Action;
+  onLongPress?: () => void;
   hasChevron?: boolean;
   isSelected?: boolean;
   disabled?: boolean;

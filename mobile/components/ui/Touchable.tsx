@@ -7,6 +7,7 @@ import { useColors } from "@/lib/theme/theme";
 
 interface TouchableProps extends AccessibilityProps {
   onPress: Action;
+  onLongPress?: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -1,11 +1,9 @@
-from importlib import import_module
-from pkgutil import iter_modules
+"""Every module of this package exports a `router`."""
 
 from fastapi import APIRouter
 
+from dayrig.routes.discovery import include_package_routers
 from dayrig.schemas.base import ErrorResponse
 
 router = APIRouter(prefix="/api/v1", responses={"4XX": {"model": ErrorResponse}})
-
-for module in iter_modules(__path__):
-    router.include_router(import_module(f"{__name__}.{module.name}").router)
+include_package_routers(router, __name__, __path__)

@@ -1,9 +1,8 @@
-from importlib import import_module
-from pkgutil import iter_modules
+"""Every module of this package exports a `router`."""
 
 from fastapi import APIRouter
 
-router = APIRouter(include_in_schema=False)
+from dayrig.routes.discovery import include_package_routers
 
-for module in iter_modules(__path__):
-    router.include_router(import_module(f"{__name__}.{module.name}").router)
+router = APIRouter(include_in_schema=False)
+include_package_routers(router, __name__, __path__)
