@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: "app.dayrig",
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: NAVY },
   },
   plugins: [
@@ -27,7 +28,7 @@ const config: ExpoConfig = {
     "@react-native-community/datetimepicker",
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: NAVY }],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: NAVY }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: NAVY, defaultChannel: "default" }],
     ["expo-camera", { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
     [
       "expo-image-picker",
