@@ -7,6 +7,7 @@ import { resolveConfirmation } from "@/lib/store/confirmation";
 import { dismissToast } from "@/lib/store/toast";
 
 import { createFakeDevice } from "./fakeDevice";
+import { BlockedWebSocket, TestWebSocket } from "./webSocket";
 import { TestUser } from "../../../dev/testApi";
 
 export const SERVER_URL = process.env.TEST_SERVER_URL;
@@ -15,9 +16,18 @@ export function createOwner(businessFields?) {
   return TestUser.createOwner(SERVER_URL, businessFields);
 }
 
-/** Starts the real routes at `path`, signed in as `user` if given. Stored data survives a second call; memory does not. */
-export async function renderApp({ user = undefined, path = "/", device = createFakeDevice() } = {}) {
+/**
+ * Starts the real routes at `path`, signed in as `user` if given. Stored data survives a second call; memory does not.
+ * Without `hasLiveUpdates`, a screen stays out of date after a change on the server.
+ */
+export async function renderApp({
+  user = undefined,
+  path = "/",
+  device = createFakeDevice(),
+  hasLiveUpdates = true,
+} = {}) {
   await cleanupAsync();
+  globalThis.WebSocket = hasLiveUpdates ? TestWebSocket : BlockedWebSocket;
   queryClient.clear();
   dismissToast();
   resolveConfirmation(false);

@@ -8,21 +8,23 @@ import { ListRow } from "@/components/ui/ListRow";
 import { NotesSection } from "@/components/ui/NotesSection";
 import { Section } from "@/components/ui/Section";
 import { SummaryPanel } from "@/components/ui/SummaryPanel";
-import type { CustomerDetail } from "@/lib/api/schema.generated";
+import type { CustomerDetail, CustomerSummary } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 
-export function CustomerOverview({ customer }: { customer: CustomerDetail }) {
+export function CustomerOverview({ customer }: { customer: CustomerDetail | CustomerSummary }) {
   const { formatMoney, formatPhone } = useFormatters();
   const { phone, email, addresses, notes } = customer;
 
   return (
     <>
-      <SummaryPanel
-        label={t("customers.balance")}
-        amount={formatMoney(customer.balanceMinor)}
-        detail={t("customers.openInvoices", { count: customer.openInvoiceCount })}
-      />
+      {"balanceMinor" in customer && (
+        <SummaryPanel
+          label={t("customers.balance")}
+          amount={formatMoney(customer.balanceMinor)}
+          detail={t("customers.openInvoices", { count: customer.openInvoiceCount })}
+        />
+      )}
       {customer.messagesOptedOut && (
         <Banner tone="neutral" icon="notifications-off-outline" message={t("customers.optedOut")} />
       )}

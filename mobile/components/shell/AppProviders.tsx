@@ -8,7 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { queryClient } from "@/lib/api/queryClient";
 import { type Device, installDevice } from "@/lib/device/device";
-import { restoreSession } from "@/lib/queries/session";
+import { monitorDevice, restoreSession } from "@/lib/queries/session";
 import { fontAssets } from "@/lib/theme/typography";
 
 /** Keeps the splash screen up until the fonts and the stored session are loaded. */
@@ -17,11 +17,13 @@ export function AppProviders({ device, children }: { device: Device; children: R
 
   useEffect(() => {
     installDevice(device);
+    const stopMonitoring = monitorDevice();
     // The app still opens if a step fails: with the system font, or at Sign in.
     void Promise.allSettled([loadAsync({ ...fontAssets, ...Ionicons.font }), restoreSession()]).then(() => {
       setIsReady(true);
       return hideAsync();
     });
+    return stopMonitoring;
   }, [device]);
 
   if (!isReady) return null;

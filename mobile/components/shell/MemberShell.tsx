@@ -3,6 +3,7 @@ import { Portal } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Sidebar } from "@/components/navigation/Sidebar";
+import { BackgroundSync } from "@/components/shell/BackgroundSync";
 import { Column } from "@/components/ui/Flex";
 import { FormattersContext } from "@/lib/hooks/useFormatters";
 import { useLayout } from "@/lib/hooks/useLayout";
@@ -26,6 +27,7 @@ export function MemberShell({ account, children }: { account: MemberAccount; chi
             <Column fill>{children}</Column>
           </SafeAreaView>
         </Portal.Host>
+        <BackgroundSync />
       </FormattersContext>
     </AccountContext>
   );

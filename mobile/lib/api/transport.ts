@@ -1,5 +1,6 @@
 import axios, { type AxiosRequestConfig } from "axios";
 
+import { checkReachability } from "@/lib/api/connectivity";
 import { ApiError, NetworkError } from "@/lib/api/errors";
 import { getDevice } from "@/lib/device/device";
 import { clearToken, useSession } from "@/lib/store/session";
@@ -29,14 +30,16 @@ export async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
       validateStatus: () => true,
     })
     .catch((cause: unknown) => {
+      if (!axios.isCancel(cause)) checkReachability();
       throw new NetworkError(`${config.method} ${config.url} got no response.`, { cause });
     });
 
   // A captive portal or a proxy answers with its own page, under any status.
   const isJson = String(headers["content-type"]).startsWith("application/json") && typeof data === "object";
   if (status === 204 || (isJson && status < 300)) return data;
-  if (!isJson || !data?.code)
-    throw new NetworkError(`${config.method} ${config.url} got a non-API ${status} response.`);
+  const isApiError = isJson && Boolean(data?.code);
+  if (!isApiError || status >= 500) checkReachability();
+  if (!isApiError) throw new NetworkError(`${config.method} ${config.url} got a non-API ${status} response.`);
 
   // A late 401 for an earlier token must not end the current session.
   if (status === 401 && token && token === useSession.getState().token) await clearToken({ hasExpired: true });

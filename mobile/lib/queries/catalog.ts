@@ -8,6 +8,7 @@ import { useApiWrite } from "@/lib/queries/useApiWrite";
 export const catalogQueryOptions = queryOptions({
   queryKey: ["catalog"],
   queryFn: () => fetchAllPages((query) => api.get("/catalog-items", { query })),
+  meta: { tables: ["catalog_items", "businesses"] },
 });
 
 export function useCatalogQuery() {

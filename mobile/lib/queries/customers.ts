@@ -1,12 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/lib/api/client";
-import type { CustomerInput } from "@/lib/api/schema.generated";
+import type { CustomerDetail, CustomerInput, CustomerSummary } from "@/lib/api/schema.generated";
+import { updateCustomerDirectory, useCustomerDirectoryQuery } from "@/lib/queries/customerDirectory";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
 
 const customerKeys = {
-  list: (query: string) => ["customers", "list", query],
+  // Searches have a key of their own, which is not persisted.
+  list: (query: string) => (query ? ["search", "customers", query] : ["customers", "list"]),
   detail: ({ id }: { id: string }) => ["customers", "detail", id],
   timeline: (id: string) => ["customers", "timeline", id],
 };
@@ -14,11 +16,17 @@ const customerKeys = {
 export function useCustomersQuery(query: string) {
   return usePagedQuery(customerKeys.list(query), (page) => api.get("/customers", { query: { ...page, query } }), {
     keepsPreviousItems: true,
+    tables: ["customers", "addresses", "jobs"],
   });
 }
 
+/** Until the server answers, `data` is the directory's summary, which has no balance. */
 export function useCustomerQuery(id: string) {
-  return useQuery({ queryKey: customerKeys.detail({ id }), queryFn: () => api.get("/customers/{id}", { id }) });
+  const directory = useCustomerDirectoryQuery().data;
+  const query = useQuery({ queryKey: customerKeys.detail({ id }), queryFn: () => api.get("/customers/{id}", { id }) });
+  const data: CustomerDetail | CustomerSummary | undefined =
+    query.data ?? directory?.find((customer) => customer.id === id);
+  return { ...query, data };
 }
 
 export function useCustomerTimelineQuery(id: string) {
@@ -27,13 +35,19 @@ export function useCustomerTimelineQuery(id: string) {
 
 /** Creates the customer if `id` is undefined. */
 export function useSaveCustomer(id?: string) {
-  return useApiWrite(
-    (body: CustomerInput, idempotencyKey) =>
-      id ? api.put("/customers/{id}", { id, body, idempotencyKey }) : api.post("/customers", { body, idempotencyKey }),
-    customerKeys.detail,
-  );
+  return useApiWrite(async (body: CustomerInput, idempotencyKey) => {
+    const customer = id
+      ? await api.put("/customers/{id}", { id, body, idempotencyKey })
+      : await api.post("/customers", { body, idempotencyKey });
+    const { createdAt, balanceMinor, openInvoiceCount, ...summary } = customer;
+    updateCustomerDirectory(customer.id, summary);
+    return customer;
+  }, customerKeys.detail);
 }
 
 export function useDeleteCustomer() {
-  return useApiWrite((id: string, idempotencyKey) => api.delete("/customers/{id}", { id, idempotencyKey }));
+  return useApiWrite(async (id: string, idempotencyKey) => {
+    await api.delete("/customers/{id}", { id, idempotencyKey });
+    updateCustomerDirectory(id, null);
+  });
 }

@@ -1,14 +1,23 @@
 import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { useCallback, useMemo } from "react";
 
 import { api } from "@/lib/api/client";
 import { fetchAllPages } from "@/lib/api/pagination";
-import type { JobStatus } from "@/lib/api/schema.generated";
-import type { CalendarDate } from "@/lib/domain/dates";
+import { queryClient } from "@/lib/api/queryClient";
+import type { JobDetail, JobStatus, JobSummary } from "@/lib/api/schema.generated";
+import { type Agenda, containsRange, type DateRange, filterJobsByRange, getAgendaRange } from "@/lib/offline/agenda";
+import { jobKeys } from "@/lib/offline/jobCache";
+import { overlayJobDetail, overlayJobSummaries } from "@/lib/offline/overlay";
+import { useWriteQueue } from "@/lib/offline/writeQueue";
+import { useAccount, useHasPermission } from "@/lib/queries/account";
+import { getAgendaQueryOptions } from "@/lib/queries/agenda";
+import { useMembersQuery } from "@/lib/queries/members";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
 
-export interface JobRange {
-  fromDate: CalendarDate;
-  toDate: CalendarDate;
+export { jobKeys };
+
+export interface JobRange extends DateRange {
   assigneeId?: string;
 }
 
@@ -17,24 +26,66 @@ export interface JobFilter {
   unfinished?: boolean;
 }
 
-export const jobKeys = {
-  range: (range: JobRange) => ["jobs", "range", range],
-  list: (filter: JobFilter) => ["jobs", "list", filter],
-  detail: ({ id }: { id: string }) => ["jobs", "detail", id],
-};
+// The cache holds only what the server sent. Each hook below applies the pending writes on top of it.
 
-/** Every job that touches the range's days, in start order, cancelled ones included. */
+function useAgendaRangeQuery({ fromDate, toDate }: DateRange) {
+  const account = useAccount();
+  const { timeZone } = account.business;
+  const { pendingWrites } = useWriteQueue();
+  const select = useCallback(
+    ({ jobs }: Agenda) => overlayJobSummaries(filterJobsByRange(jobs, { fromDate, toDate }, timeZone), pendingWrites),
+    [fromDate, toDate, timeZone, pendingWrites],
+  );
+  return useQuery({ ...getAgendaQueryOptions(account), select });
+}
+
+function useIsInAgenda(range: DateRange): boolean {
+  const account = useAccount();
+  const { data } = useQuery({ ...getAgendaQueryOptions(account), select: (agenda) => containsRange(agenda, range) });
+  return data ?? containsRange(getAgendaRange(account.business.timeZone), range);
+}
+
+/**
+ * Every job that touches the range's days, in start order, cancelled ones included. The member's own jobs come
+ * from the agenda where it covers the range, with no request of their own.
+ */
 export function useJobRangeQuery(range: JobRange) {
-  return useQuery({
+  const { member } = useAccount();
+  const { pendingWrites } = useWriteQueue();
+  const canViewAllWork = useHasPermission("view_all_work");
+  const isOnlyMember = useMembersQuery().data?.length === 1;
+  const isInAgenda = useIsInAgenda(range);
+  const usesAgenda = isInAgenda && (range.assigneeId ? range.assigneeId === member.id : !canViewAllWork);
+
+  const agendaQuery = useAgendaRangeQuery(range);
+  const serverQuery = useQuery({
     queryKey: jobKeys.range(range),
     queryFn: () => fetchAllPages((page) => api.get("/jobs", { query: { ...page, ...range, includeOvernight: true } })),
+    select: useCallback((jobs: JobSummary[]) => overlayJobSummaries(jobs, pendingWrites), [pendingWrites]),
+    enabled: !usesAgenda,
+    subscribed: useIsFocused(),
   });
+
+  // In a one-person business, the agenda lacks only unassigned jobs, so it can stand in offline.
+  const fallsBackToAgenda =
+    isInAgenda && isOnlyMember && !range.assigneeId && serverQuery.isPaused && !serverQuery.data;
+  return usesAgenda || fallsBackToAgenda ? agendaQuery : serverQuery;
 }
 
 export function useJobListQuery(filter: JobFilter) {
-  return usePagedQuery(jobKeys.list(filter), (page) => api.get("/jobs", { query: { ...page, ...filter } }));
+  const { pendingWrites } = useWriteQueue();
+  const query = usePagedQuery(jobKeys.list(filter), (page) => api.get("/jobs", { query: { ...page, ...filter } }));
+  const data = useMemo(() => query.data && overlayJobSummaries(query.data, pendingWrites), [query.data, pendingWrites]);
+  return { ...query, data };
 }
 
 export function useJobQuery(id: string) {
-  return useQuery({ queryKey: jobKeys.detail({ id }), queryFn: () => api.get("/jobs/{id}", { id }) });
+  const { pendingWrites } = useWriteQueue();
+  return useQuery({
+    queryKey: jobKeys.detail({ id }),
+    queryFn: () => api.get("/jobs/{id}", { id }),
+    initialData: () => queryClient.getQueryData<Agenda>(jobKeys.agenda)?.jobs.find((job) => job.id === id),
+    initialDataUpdatedAt: 0,
+    select: useCallback((job: JobDetail) => overlayJobDetail(job, pendingWrites), [pendingWrites]),
+  });
 }

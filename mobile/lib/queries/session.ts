@@ -1,20 +1,32 @@
-import { focusManager, onlineManager } from "@tanstack/react-query";
+import { focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import { api } from "@/lib/api/client";
+import { checkReachability, monitorConnectivity } from "@/lib/api/connectivity";
 import { queryClient } from "@/lib/api/queryClient";
 import type { SessionToken, SignInInput, SignUpInput } from "@/lib/api/schema.generated";
-import { getDevice } from "@/lib/device/device";
-import { clearToken, restoreToken, storeToken } from "@/lib/store/session";
+import { closeMemberData, openMemberData } from "@/lib/offline/memberData";
+import { clearToken, readMemberId, restoreToken, storeToken } from "@/lib/store/session";
 
-/** Runs once at start-up, before the first screen. */
-export async function restoreSession(): Promise<void> {
-  onlineManager.setEventListener((setOnline) => getDevice().network.subscribe(setOnline));
-  focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) => setFocused(state === "active"));
-    return () => subscription.remove();
+/** Follows the network and the app's foreground state. The returned function stops that and all background work. */
+export function monitorDevice(): () => void {
+  const stopMonitoringConnectivity = monitorConnectivity();
+  const subscription = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    if (state === "active") checkReachability();
   });
+  return () => {
+    subscription.remove();
+    stopMonitoringConnectivity();
+    closeMemberData();
+  };
+}
+
+/** Runs once at start-up, before the first screen. It needs no network. */
+export async function restoreSession(): Promise<void> {
   await restoreToken();
+  const memberId = await readMemberId();
+  if (memberId) await openMemberData(memberId);
 }
 
 export async function startSession({ token }: SessionToken): Promise<void> {

@@ -5,6 +5,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import type { Page, PageFetcher } from "@/lib/api/pagination";
 
@@ -14,6 +15,8 @@ interface PagedQueryOptions {
   /** Shows the previous key's items while the new ones load, as a search should. */
   keepsPreviousItems?: boolean;
   enabled?: boolean;
+  /** Limits live updates to changes in these server tables. */
+  tables?: string[];
 }
 
 function flattenPages<T>(data: InfiniteData<Page<T>>): T[] {
@@ -23,7 +26,7 @@ function flattenPages<T>(data: InfiniteData<Page<T>>): T[] {
 export function usePagedQuery<T>(
   queryKey: QueryKey,
   fetchPage: PageFetcher<T>,
-  { keepsPreviousItems, enabled }: PagedQueryOptions = {},
+  { keepsPreviousItems, enabled, tables }: PagedQueryOptions = {},
 ): PagedQuery<T> {
   return useInfiniteQuery({
     queryKey,
@@ -33,5 +36,8 @@ export function usePagedQuery<T>(
     select: flattenPages<T>,
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     enabled,
+    meta: { tables },
+    // A refetch requests every loaded page, so a hidden list waits until it is shown again.
+    subscribed: useIsFocused(),
   });
 }

@@ -1,0 +1,45 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { usePush } from "@/components/notifications/usePush";
+import { openLiveSocket } from "@/lib/api/liveSocket";
+import { invalidateAllQueries, invalidateTables } from "@/lib/api/queryClient";
+import { useIsForeground } from "@/lib/hooks/useIsForeground";
+import { useIsOnline } from "@/lib/hooks/useIsOnline";
+import { useAccount } from "@/lib/queries/account";
+import { getAgendaQueryOptions } from "@/lib/queries/agenda";
+import { useCatalogQuery } from "@/lib/queries/catalog";
+import { useCustomerDirectoryQuery } from "@/lib/queries/customerDirectory";
+import { useMembersQuery } from "@/lib/queries/members";
+import { useSession } from "@/lib/store/session";
+
+/** Moves the agenda's dates forward after midnight, and covers a network that blocks WebSockets. */
+const AGENDA_REFETCH_INTERVAL_MS = 15 * 60_000;
+
+/** Keeps what a day without signal needs in the cache, whichever screens the member opens. */
+function usePrefetch(): void {
+  useQuery({ ...getAgendaQueryOptions(useAccount()), refetchInterval: AGENDA_REFETCH_INTERVAL_MS });
+  useCustomerDirectoryQuery();
+  useCatalogQuery();
+  useMembersQuery();
+}
+
+function useLiveUpdates(): void {
+  const token = useSession((session) => session.token);
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!token || !isOnline || !isForeground) return;
+    // If the session has ended, the refetch gets the 401 that returns the user to Sign in.
+    return openLiveSocket({ token, onTablesChanged: invalidateTables, onSessionEnded: invalidateAllQueries });
+  }, [token, isOnline, isForeground]);
+}
+
+/** A component of its own, so that its state changes do not render the screens again. */
+export function BackgroundSync() {
+  usePrefetch();
+  useLiveUpdates();
+  usePush();
+  return null;
+}

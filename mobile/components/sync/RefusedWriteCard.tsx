@@ -1,0 +1,44 @@
+import { StyleSheet } from "react-native";
+
+import { confirmDiscardWrite } from "@/components/sync/confirmDiscardWrite";
+import { QuotedNotes } from "@/components/sync/QuotedNotes";
+import { WriteRow } from "@/components/sync/WriteRow";
+import { Button } from "@/components/ui/Button";
+import { RowGroup } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
+import { Text } from "@/components/ui/Text";
+import { t } from "@/lib/i18n";
+import { describeErrorCode } from "@/lib/i18n/errors";
+import type { QueuedWrite } from "@/lib/offline/queuedWrite";
+import { useWriteQueue } from "@/lib/offline/writeQueue";
+import { retryWrite } from "@/lib/queries/jobWrites";
+import { showToast } from "@/lib/store/toast";
+import { spacing } from "@/lib/theme/metrics";
+
+async function retryAndReport(write: QueuedWrite): Promise<void> {
+  await retryWrite(write);
+  const isRefusedAgain = useWriteQueue.getState().refusedWrites.some(({ id }) => id === write.id);
+  if (isRefusedAgain) showToast(t("sync.refusedAgain"), { isError: true });
+}
+
+export function RefusedWriteCard({ write }: { write: QueuedWrite }) {
+  const { change, refusal } = write;
+  if (!refusal) return null;
+  return (
+    <RowGroup>
+      <WriteRow write={write} />
+      <Column gap="md" style={styles.details}>
+        <Text color="danger">
+          {refusal.code === "not_found" ? t("sync.jobUnavailable") : describeErrorCode(refusal.code, refusal.details)}
+        </Text>
+        {change.kind === "notes" && change.notes ? <QuotedNotes text={change.notes} /> : null}
+        <Row gap="sm" align="stretch">
+          <Button fill label={t("sync.discard.action")} variant="subtle" onPress={() => confirmDiscardWrite(write)} />
+          <Button fill label={t("common.retry")} needsConnection onPress={() => retryAndReport(write)} />
+        </Row>
+      </Column>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ details: { padding: spacing.lg, paddingTop: spacing.md } });

@@ -1,0 +1,35 @@
+import type { JobDetail, JobSummary } from "@/lib/api/schema.generated";
+import { addCalendarDays, type CalendarDate, getToday, toTimestamp } from "@/lib/domain/dates";
+
+const PAST_DAY_COUNT = 1;
+const FUTURE_DAY_COUNT = 7;
+const MS_PER_MINUTE = 60_000;
+
+export interface DateRange {
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+}
+
+/** The member's own jobs around the day of the last sync, with their details. */
+export interface Agenda extends DateRange {
+  jobs: JobDetail[];
+}
+
+export function getAgendaRange(timeZone: string): DateRange {
+  const today = getToday(timeZone);
+  return { fromDate: addCalendarDays(today, -PAST_DAY_COUNT), toDate: addCalendarDays(today, FUTURE_DAY_COUNT) };
+}
+
+export function containsRange(outer: DateRange, inner: DateRange): boolean {
+  return outer.fromDate <= inner.fromDate && inner.toDate <= outer.toDate;
+}
+
+/** Keeps the jobs that touch the range's days, as the API does with `includeOvernight`. */
+export function filterJobsByRange(jobs: JobSummary[], { fromDate, toDate }: DateRange, timeZone: string): JobSummary[] {
+  const rangeStart = Date.parse(toTimestamp(fromDate, "00:00", timeZone));
+  const rangeEnd = Date.parse(toTimestamp(addCalendarDays(toDate, 1), "00:00", timeZone));
+  return jobs.filter(
+    ({ start, durationMin }) =>
+      start !== null && Date.parse(start) < rangeEnd && Date.parse(start) + durationMin * MS_PER_MINUTE > rangeStart,
+  );
+}
