@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { JobBadge } from "@/components/ui/StatusBadges";
 import type { JobSummary } from "@/lib/api/schema.generated";
@@ -12,7 +13,12 @@ export function JobRow({ job }: { job: JobSummary }) {
     <ListRow
       title={job.customer.name}
       subtitle={joinDetails(job.title, job.start && formatDateTime(job.start))}
-      trailing={<JobBadge status={job.status} />}
+      trailing={
+        <>
+          <JobBadge status={job.status} />
+          {job.recurrence?.status === "active" && <Icon name="repeat" size={16} color="secondaryText" />}
+        </>
+      }
       onPress={() => router.push(`/jobs/${job.id}`)}
     />
   );

@@ -1,39 +1,32 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
+import { SignatureDrawing } from "@/components/signatures/SignatureDrawing";
 import { RowGroup } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import type { SignatureDetail } from "@/lib/api/schema.generated";
-import { getStrokesViewBox, toStrokesPath } from "@/lib/domain/signature";
+import { getStrokesViewBox } from "@/lib/domain/signature";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { spacing } from "@/lib/theme/metrics";
-import { createStyles, useColors } from "@/lib/theme/theme";
+import { createStyles } from "@/lib/theme/theme";
 
-export function SignatureCard({
-  signature,
-}: {
+interface SignatureCardProps {
   signature: Pick<SignatureDetail, "signerName" | "signedAt" | "strokes">;
-}) {
-  const { signerName, signedAt, strokes } = signature;
+  /** Below the signer's name and the time. */
+  children?: ReactNode;
+}
+
+export function SignatureCard({ signature: { signerName, signedAt, strokes }, children }: SignatureCardProps) {
   const styles = useStyles();
-  const colors = useColors();
   const { formatDateTime } = useFormatters();
   return (
     <RowGroup>
       <View style={styles.paper}>
-        <Svg width="100%" height={72} viewBox={getStrokesViewBox(strokes)} aria-hidden>
-          <Path
-            d={toStrokesPath(strokes)}
-            fill="none"
-            stroke={colors.onPaper}
-            strokeWidth={2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-            vectorEffect="non-scaling-stroke"
-          />
-        </Svg>
+        <SignatureDrawing strokes={strokes} width="100%" height={72} viewBox={getStrokesViewBox(strokes)} />
       </View>
-      <ListRow title={signerName} subtitle={formatDateTime(signedAt)} />
+      <ListRow title={signerName} subtitle={formatDateTime(signedAt)}>
+        {children}
+      </ListRow>
     </RowGroup>
   );
 }

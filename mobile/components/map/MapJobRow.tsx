@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { StyleSheet } from "react-native";
+
+import { StopMarker } from "@/components/map/markers";
+import type { Stop } from "@/components/map/stops";
+import { Row } from "@/components/ui/Flex";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowWithAction } from "@/components/ui/RowWithAction";
+import { JobBadge } from "@/components/ui/StatusBadges";
+import { Text } from "@/components/ui/Text";
+import type { JobSummary } from "@/lib/api/schema.generated";
+import { calculateDistanceMeters, type Coordinates } from "@/lib/domain/geo";
+import { useFormatters } from "@/lib/hooks/useFormatters";
+import { t } from "@/lib/i18n";
+import { joinDetails } from "@/lib/i18n/formatters";
+import { formatDecimal, getPhoneLocale } from "@/lib/i18n/locale";
+import { spacing } from "@/lib/theme/metrics";
+
+const METERS_PER_UNIT = { miles: 1609.344, kilometers: 1000 };
+const COUNTRIES_USING_MILES = ["US", "GB"];
+
+function formatDistance(from: Coordinates, to: Coordinates): string {
+  const unit = COUNTRIES_USING_MILES.includes(getPhoneLocale().country) ? "miles" : "kilometers";
+  const distance = calculateDistanceMeters(from, to) / METERS_PER_UNIT[unit];
+  return t(`map.${unit}`, { distance: formatDecimal(distance.toFixed(distance < 10 ? 1 : 0)) });
+}
+
+export function MapJobRow({ job, position }: { job: Stop | JobSummary; position: Coordinates | null }) {
+  const { formatDateTime } = useFormatters();
+  const isStop = "coordinates" in job;
+  const pinAction = {
+    icon: "location-outline" as const,
+    label: t("map.pin.set"),
+    onPress: () => router.push(`/jobs/${job.id}/pin`),
+  };
+  return (
+    <RowWithAction action={!isStop && job.address ? pinAction : null}>
+      <ListRow
+        title={job.customer.name}
+        subtitle={joinDetails(job.start && formatDateTime(job.start), job.address?.line ?? t("jobs.noAddress"))}
+        leading={isStop && <StopMarker text={String(job.number)} status={job.status} />}
+        onPress={() => router.push(`/jobs/${job.id}`)}
+      >
+        <Row gap="sm" wrap style={styles.status}>
+          <JobBadge status={job.status} />
+          {isStop && position && <Text variant="label">{formatDistance(position, job.coordinates)}</Text>}
+        </Row>
+      </ListRow>
+    </RowWithAction>
+  );
+}
+
+const styles = StyleSheet.create({ status: { paddingTop: spacing.xs } });

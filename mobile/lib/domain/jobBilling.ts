@@ -1,0 +1,25 @@
+import type { JobStatus } from "@/lib/domain/jobStatus";
+
+interface BillableJob {
+  status: JobStatus;
+  totalMinor: number;
+  noCharge: boolean;
+  invoiceId: string | null;
+  /** Null if there is none, or if the member may not see the invoice that `invoiceId` names. */
+  invoice: { status: string; balanceMinor: number } | null;
+}
+
+/** Whether the job's own line items can still change. Once it is invoiced, the invoice holds the prices. */
+export function canRepriceJob({ status, invoiceId }: BillableJob): boolean {
+  return status !== "cancelled" && invoiceId === null;
+}
+
+export function canInvoiceJob(job: BillableJob): boolean {
+  return canRepriceJob(job) && !job.noCharge;
+}
+
+/** Whether the job has an amount to collect or a draft invoice to issue. */
+export function needsCheckout(job: BillableJob): boolean {
+  if (job.invoice) return job.invoice.balanceMinor > 0 || job.invoice.status === "draft";
+  return canInvoiceJob(job) && job.totalMinor > 0;
+}
