@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ChoiceGroup } from "@/components/ui/Chip";
@@ -15,12 +16,21 @@ export interface BillingListProps {
 interface BillingFilterProps<Filter> {
   filters: readonly Filter[];
   value: Filter | undefined;
-  onChange: (filter: Filter | undefined) => void;
+}
+
+/** The filter lives in the route, so that other screens can link to a filtered list. */
+export function useRouteFilter<Filter>(filters: readonly Filter[]): Filter | undefined {
+  const { filter } = useLocalSearchParams();
+  return filters.find((knownFilter) => knownFilter === filter);
+}
+
+export function setRouteFilter(filter: string | undefined): void {
+  router.setParams({ filter });
 }
 
 export function BillingFilter<Filter extends keyof typeof billingTexts.filters>({
   filters,
-  ...props
+  value: selectedFilter,
 }: BillingFilterProps<Filter>) {
   const choices = filters.map((value) => ({
     value,
@@ -30,7 +40,8 @@ export function BillingFilter<Filter extends keyof typeof billingTexts.filters>(
     <ChoiceGroup<Filter | undefined>
       layout="scroll"
       choices={[{ value: undefined, label: t("common.all") }, ...choices]}
-      {...props}
+      value={selectedFilter}
+      onChange={setRouteFilter}
     />
   );
 }

@@ -38,7 +38,13 @@ export function BillingScreen({ selected, select }: ListSelection<DocumentSelect
       }
     >
       <DocumentList
-        header={<ChoiceGroup choices={choices} value={kind} onChange={(value) => router.setParams({ kind: value })} />}
+        header={
+          <ChoiceGroup
+            choices={choices}
+            value={kind}
+            onChange={(value) => router.setParams({ kind: value, filter: undefined })}
+          />
+        }
         selectedId={selected?.id}
         onSelect={(id) => select({ kind, id })}
       />

@@ -1,7 +1,11 @@
 import { router } from "expo-router";
-import { useState } from "react";
 
-import { BillingFilter, type BillingListProps, NoFilterMatches } from "@/components/billing/BillingFilter";
+import {
+  BillingFilter,
+  type BillingListProps,
+  NoFilterMatches,
+  useRouteFilter,
+} from "@/components/billing/BillingFilter";
 import { EstimateRow } from "@/components/billing/BillingRows";
 import { useCreationSection } from "@/components/billing/useCreationSection";
 import { Button } from "@/components/ui/Button";
@@ -31,7 +35,7 @@ function NoEstimates() {
 }
 
 export function EstimateList({ header, selectedId, onSelect }: BillingListProps) {
-  const [filter, setFilter] = useState<EstimateFilter>();
+  const filter = useRouteFilter(FILTERS);
   const estimatesQuery = useEstimatesQuery(filter);
   const getCreationSection = useCreationSection();
   const hasNoEstimates = !filter && estimatesQuery.data?.length === 0;
@@ -41,7 +45,7 @@ export function EstimateList({ header, selectedId, onSelect }: BillingListProps)
       header={
         <>
           {header}
-          {!hasNoEstimates && <BillingFilter filters={FILTERS} value={filter} onChange={setFilter} />}
+          {!hasNoEstimates && <BillingFilter filters={FILTERS} value={filter} />}
         </>
       }
       emptyState={filter ? <NoFilterMatches /> : <NoEstimates />}

@@ -1,13 +1,19 @@
 import { router } from "expo-router";
-import { useState } from "react";
 
 import { BalanceTiles } from "@/components/billing/BalanceTiles";
-import { BillingFilter, type BillingListProps, NoFilterMatches } from "@/components/billing/BillingFilter";
+import {
+  BillingFilter,
+  type BillingListProps,
+  NoFilterMatches,
+  setRouteFilter,
+  useRouteFilter,
+} from "@/components/billing/BillingFilter";
 import { InvoiceRow } from "@/components/billing/BillingRows";
 import { useCreationSection } from "@/components/billing/useCreationSection";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
+import { UnbilledRow } from "@/components/unbilled/UnbilledRow";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
 import { useInvoicesQuery } from "@/lib/queries/invoices";
@@ -32,7 +38,7 @@ function NoInvoices() {
 }
 
 export function InvoiceList({ header, selectedId, onSelect }: BillingListProps) {
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>();
+  const filter = useRouteFilter(FILTERS);
   const invoicesQuery = useInvoicesQuery(filter);
   const { data: overdueInvoices = [] } = useInvoicesQuery("overdue");
   const getCreationSection = useCreationSection();
@@ -52,8 +58,9 @@ export function InvoiceList({ header, selectedId, onSelect }: BillingListProps) 
       header={
         <>
           {header}
-          <BalanceTiles onSelect={setFilter} />
-          {!hasNoInvoices && <BillingFilter filters={FILTERS} value={filter} onChange={setFilter} />}
+          <BalanceTiles onSelect={setRouteFilter} />
+          <UnbilledRow />
+          {!hasNoInvoices && <BillingFilter filters={FILTERS} value={filter} />}
         </>
       }
       emptyState={filter ? <NoFilterMatches /> : <NoInvoices />}

@@ -25,7 +25,7 @@ interface DocumentActionsProps {
 
 /** The header buttons of an estimate or invoice: share, and a menu of `menuItems` and the shared actions. */
 export function DocumentActions({ kind, document, menuItems, onDelete }: DocumentActionsProps) {
-  const { id, number, status, publicUrl, customer } = document;
+  const { id, number, status, publicUrl, customer, jobId } = document;
   const closeScreen = useCloseScreen();
 
   async function confirmDeletion() {
@@ -53,6 +53,11 @@ export function DocumentActions({ kind, document, menuItems, onDelete }: Documen
             label: t("documents.copyLink"),
             icon: "link-outline",
             onPress: () => copyLink(publicUrl),
+          },
+          jobId !== null && {
+            label: t("documents.openJob"),
+            icon: "construct-outline",
+            onPress: () => router.push(`/jobs/${jobId}`),
           },
           {
             label: t("documents.openCustomer"),

@@ -6,7 +6,9 @@ import type { SavedDocument, ValidDocumentValues } from "@/components/documents/
 import { DocumentDateRow, DocumentTextRow } from "@/components/documents/DocumentRows";
 import { SendSheet } from "@/components/documents/SendSheet";
 import { type DocumentEditorOptions, useDocumentEditor } from "@/components/documents/useDocumentEditor";
+import { DepositRow } from "@/components/estimates/DepositRow";
 import { submitForm } from "@/components/forms/submitForm";
+import { listRequiredLines } from "@/components/lineItems/pricing";
 import { LiveTotalBar, PricingField } from "@/components/lineItems/PricingField";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -21,10 +23,16 @@ interface DocumentEditorProps extends DocumentEditorOptions {
   onSend: (send: SendInput & { id: string }) => Promise<SavedDocument>;
 }
 
+function isCustomerLocked(document: SavedDocument): boolean {
+  if (document.status !== "draft" || document.jobId !== null) return true;
+  return "revision" in document && (document.revision > 1 || document.sentAt !== null);
+}
+
 export function DocumentEditor({ onSend, ...options }: DocumentEditorProps) {
   const { kind } = options;
   const { form, saved, saveDocument, finishEditing } = useDocumentEditor(options);
   const [recipient, setRecipient] = useState<CustomerContact>();
+  const isEstimate = kind === "estimates";
   const isDraft = !saved || saved.status === "draft";
 
   async function openPreview() {
@@ -37,8 +45,9 @@ export function DocumentEditor({ onSend, ...options }: DocumentEditorProps) {
   }
 
   function chooseChannel({ selection, pricing }: ValidDocumentValues) {
-    if (pricing.lineItems.length > 0) setRecipient(selection.customer);
-    else form.setError("pricing", { message: t("errors.line_items_required") });
+    if (listRequiredLines(pricing.lineItems).length > 0) return setRecipient(selection.customer);
+    const message = t(pricing.lineItems.length > 0 ? "lineItems.allOptional" : "errors.line_items_required");
+    form.setError("pricing", { message });
   }
 
   async function saveAndSend(send: SendInput) {
@@ -79,10 +88,11 @@ export function DocumentEditor({ onSend, ...options }: DocumentEditorProps) {
         {saved?.status === "approved" && (
           <Banner tone="info" icon="lock-closed-outline" message={t("billing.estimate.reviseNotice")} />
         )}
-        <CustomerField control={form.control} name="selection" isLocked={!isDraft || Boolean(saved?.jobId)} />
-        <PricingField control={form.control} name="pricing">
+        <CustomerField control={form.control} name="selection" isLocked={saved && isCustomerLocked(saved)} />
+        <PricingField control={form.control} name="pricing" allowsOptionalLines={isEstimate}>
+          {isEstimate && <DepositRow control={form.control} />}
           <DocumentDateRow control={form.control} kind={kind} />
-          {kind === "estimates" && <DocumentTextRow control={form.control} name="title" />}
+          {isEstimate && <DocumentTextRow control={form.control} name="title" />}
           <DocumentTextRow control={form.control} name="notes" />
         </PricingField>
       </ScrollContent>

@@ -1,15 +1,13 @@
-import { type Control, useController } from "react-hook-form";
+import { useController } from "react-hook-form";
 import * as z from "zod/mini";
 
-import type { DocumentKind, DocumentValues, ValidDocumentValues } from "@/components/documents/documentForm";
+import type { DocumentControl, DocumentKind } from "@/components/documents/documentForm";
 import { DateTimePrompt } from "@/components/forms/DateTimePrompt";
 import { EditableValueRow } from "@/components/forms/EditableValueRow";
 import { ValueRow } from "@/components/ui/ListRow";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
-
-type DocumentControl = Control<DocumentValues, unknown, ValidDocumentValues>;
 
 export function DocumentDateRow({ control, kind }: { control: DocumentControl; kind: DocumentKind }) {
   const { field } = useController({ control, name: "date" });

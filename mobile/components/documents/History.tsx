@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from "react";
 
 import type { SavedDocument } from "@/components/documents/documentForm";
 import { MessageRow } from "@/components/messages/MessageRow";
+import { isSentReceipt } from "@/components/payments/receipts";
 import { RowGroup } from "@/components/ui/Card";
 import type { IconName } from "@/components/ui/Icon";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
@@ -47,9 +48,11 @@ export function buildEventEntries(
 
 /** The document's creation, its messages and `entries`, newest first. */
 export function History({ document, entries }: { document: SavedDocument; entries: HistoryEntry[] }) {
+  // A payment's own row says that its receipt was sent.
+  const messages = document.messages.filter((message) => !isSentReceipt(message));
   const allEntries = [
     ...entries,
-    ...document.messages.map((message) => ({
+    ...messages.map((message) => ({
       key: message.id,
       occurredAt: message.createdAt,
       row: <MessageRow message={message} />,

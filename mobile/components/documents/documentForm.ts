@@ -1,3 +1,4 @@
+import type { Control } from "react-hook-form";
 import * as z from "zod/mini";
 
 import type { CustomerSelection } from "@/components/customers/CustomerPicker";
@@ -7,6 +8,9 @@ import { t } from "@/lib/i18n";
 
 export type DocumentKind = "estimates" | "invoices";
 export type SavedDocument = EstimateDetail | InvoiceDetail;
+export type Deposit = Pick<EstimateDetail, "depositMinor" | "depositPct">;
+
+export const NO_DEPOSIT: Deposit = { depositMinor: null, depositPct: null };
 
 export const customerSelectionSchema = z.pipe(
   z.custom<CustomerSelection | null>(),
@@ -17,6 +21,7 @@ export const documentSchema = z.object({
   selection: customerSelectionSchema,
   title: z.string(),
   pricing: pricingSchema,
+  deposit: z.custom<Deposit>(),
   /** `validUntil` on an estimate, and `dueDate` on an invoice. */
   date: z.string(),
   notes: z.string(),
@@ -24,6 +29,7 @@ export const documentSchema = z.object({
 
 export type DocumentValues = z.input<typeof documentSchema>;
 export type ValidDocumentValues = z.output<typeof documentSchema>;
+export type DocumentControl = Control<DocumentValues, unknown, ValidDocumentValues>;
 
 /** The request fields that estimates and invoices share. */
 export function toDocumentInput({ selection, pricing, notes }: ValidDocumentValues) {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { buildEventEntries, History } from "@/components/documents/History";
+import { DepositStatus } from "@/components/estimates/DepositStatus";
 import { PricedItems } from "@/components/lineItems/PricedItems";
 import { SignatureCard } from "@/components/signatures/SignatureCard";
 import { Banner } from "@/components/ui/Banner";
@@ -13,7 +14,7 @@ import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 
-function buildHistoryEntries({ viewedAt, answeredAt, signature, declineReason }: EstimateDetail) {
+function buildHistoryEntries({ viewedAt, answeredAt, signature }: EstimateDetail) {
   return [
     ...buildEventEntries(viewedAt, { title: t("billing.estimate.viewed"), icon: "eye-outline", tone: "info" }),
     ...buildEventEntries(
@@ -24,14 +25,15 @@ function buildHistoryEntries({ viewedAt, answeredAt, signature, declineReason }:
             icon: "checkmark",
             tone: "success",
           }
-        : { title: t("billing.estimate.declined"), subtitle: declineReason, icon: "close", tone: "danger" },
+        : { title: t("billing.estimate.declined"), icon: "close", tone: "danger" },
     ),
   ];
 }
 
 export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
   const { formatMoney, formatDate } = useFormatters();
-  const { status, revision, latestRevisionId, signature } = estimate;
+  const { id, status, revision, latestRevisionId, signature, deposit, declineReason } = estimate;
+  const isSuperseded = latestRevisionId !== id;
   return (
     <>
       <SummaryPanel
@@ -47,7 +49,14 @@ export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
       {status === "expired" && (
         <Banner tone="warning" icon="time-outline" message={t("billing.estimate.expiredNotice")} />
       )}
-      {latestRevisionId !== estimate.id && (
+      {status === "declined" && declineReason !== "" && (
+        <Banner
+          tone="danger"
+          icon="chatbubble-outline"
+          message={t("billing.estimate.declineReason", { reason: declineReason })}
+        />
+      )}
+      {isSuperseded && (
         <Banner
           tone="info"
           message={t("billing.estimate.superseded")}
@@ -57,7 +66,16 @@ export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
           }}
         />
       )}
-      <Section title={t("lineItems.items")}>
+      {deposit && <DepositStatus estimate={estimate} deposit={deposit} />}
+      <Section
+        title={t("lineItems.items")}
+        action={
+          !isSuperseded && {
+            label: t(status === "approved" ? "billing.estimate.revise" : "common.edit"),
+            onPress: () => router.push(`/estimates/${id}/edit`),
+          }
+        }
+      >
         <PricedItems record={estimate} />
       </Section>
       <NotesSection title={t("documents.notes")} text={estimate.notes} />

@@ -1,35 +1,35 @@
 import { router } from "expo-router";
 
 import { DocumentActions } from "@/components/documents/DocumentActions";
-import type { InvoiceDetail } from "@/lib/api/schema.generated";
+import type { InvoiceControlsProps } from "@/components/invoices/InvoiceSheet";
+import { useVoidMenuItem } from "@/components/invoices/useVoidMenuItem";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
-import { useDeleteInvoice, useDuplicateInvoice, useVoidInvoice } from "@/lib/queries/invoices";
-import { requestConfirmation } from "@/lib/store/confirmation";
+import { useCanTakeCards } from "@/lib/queries/cardPayments";
+import { useDeleteInvoice, useDuplicateInvoice, useIssueInvoice } from "@/lib/queries/invoices";
 import { showToast } from "@/lib/store/toast";
 
-export function InvoiceActions({ invoice, onSend }: { invoice: InvoiceDetail; onSend: () => void }) {
-  const { id, number, status, jobId, payments } = invoice;
+export function InvoiceActions({ invoice, onOpenSheet }: InvoiceControlsProps) {
+  const { id, status, balanceMinor, followsJob, pendingAttempt } = invoice;
   const canManage = useHasPermission("manage_billing");
-  const voidInvoice = useVoidInvoice();
+  const canTakeCards = useCanTakeCards();
+  const issueInvoice = useIssueInvoice();
   const duplicateInvoice = useDuplicateInvoice();
   const deleteInvoice = useDeleteInvoice();
-  const isDeletable = status === "draft" && payments.length === 0;
+  const voidItem = useVoidMenuItem(invoice);
+  const isDraft = status === "draft";
+  const isDeletable = isDraft && !followsJob;
+  const isPayable = balanceMinor > 0 && !pendingAttempt;
 
-  async function confirmVoid() {
-    const isConfirmed = await requestConfirmation({
-      title: t("billing.invoice.void.title", { number }),
-      message: t("billing.invoice.void.message"),
-      confirmLabel: t("billing.invoice.void.confirm"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await voidInvoice(id);
-    showToast(t("billing.invoice.void.done"));
+  async function showQrCode() {
+    // A draft has no public page.
+    if (isDraft) await issueInvoice(id);
+    onOpenSheet("qrCode");
   }
 
   async function openDuplicate() {
     router.push(`/invoices/${(await duplicateInvoice(id)).id}`);
+    showToast(t("documents.duplicated"));
   }
 
   return (
@@ -38,39 +38,35 @@ export function InvoiceActions({ invoice, onSend }: { invoice: InvoiceDetail; on
       document={invoice}
       onDelete={canManage && isDeletable ? deleteInvoice : undefined}
       menuItems={[
-        status !== "paid" &&
-          status !== "void" && {
-            label: t("common.edit"),
-            icon: "create-outline",
-            onPress: () => router.push(`/invoices/${id}/edit`),
+        isDraft &&
+          isPayable &&
+          canTakeCards && {
+            label: t("payments.card.take"),
+            icon: "card-outline",
+            needsConnection: true,
+            onPress: () => onOpenSheet("card"),
           },
-        status !== "draft" &&
+        isPayable && {
+          label: t("payments.qrCode.show"),
+          description: t(isDraft ? "payments.qrCode.draftHint" : "payments.qrCode.hint"),
+          icon: "qr-code-outline",
+          needsConnection: true,
+          onPress: showQrCode,
+        },
+        !isDraft &&
           status !== "void" && {
-            label: t("documents.sendAgain"),
+            label: t("documents.invoices.send"),
             icon: "paper-plane-outline",
             needsConnection: true,
-            onPress: onSend,
+            onPress: () => onOpenSheet("send"),
           },
-        jobId !== null && {
-          label: t("documents.openJob"),
-          icon: "construct-outline",
-          onPress: () => router.push(`/jobs/${jobId}`),
-        },
         canManage && {
-          label: t("billing.invoice.duplicate"),
+          label: t("documents.duplicate"),
           icon: "copy-outline",
           needsConnection: true,
           onPress: openDuplicate,
         },
-        canManage &&
-          !isDeletable &&
-          status !== "void" && {
-            label: t("billing.invoice.void.action"),
-            icon: "ban-outline",
-            isDestructive: true,
-            needsConnection: true,
-            onPress: confirmVoid,
-          },
+        !isDeletable && voidItem,
       ]}
     />
   );

@@ -1,6 +1,6 @@
 import type { CustomerSelection } from "@/components/customers/CustomerPicker";
 import { DocumentEditor } from "@/components/documents/DocumentEditor";
-import { toDocumentInput } from "@/components/documents/documentForm";
+import { NO_DEPOSIT, toDocumentInput } from "@/components/documents/documentForm";
 import { toPricing } from "@/components/lineItems/pricing";
 import type { InvoiceDetail } from "@/lib/api/schema.generated";
 import { addCalendarDays, getToday } from "@/lib/domain/dates";
@@ -26,6 +26,7 @@ export function InvoiceEditor({
         selection,
         title: "",
         pricing: toPricing(invoice ?? business),
+        deposit: NO_DEPOSIT,
         date: invoice?.dueDate ?? addCalendarDays(getToday(business.timeZone), business.invoiceDueDays),
         notes: invoice?.notes ?? "",
       }}

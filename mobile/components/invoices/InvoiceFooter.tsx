@@ -1,35 +1,21 @@
-import { RecordPaymentSheet } from "@/components/payments/RecordPaymentSheet";
-import { Button } from "@/components/ui/Button";
-import { ActionBar } from "@/components/ui/Screen";
-import type { InvoiceDetail } from "@/lib/api/schema.generated";
-import { useDisclosure } from "@/lib/hooks/useDisclosure";
+import { NextStepBar } from "@/components/documents/NextStepBar";
+import type { InvoiceControlsProps } from "@/components/invoices/InvoiceSheet";
 import { t } from "@/lib/i18n";
+import { useCanTakeCards } from "@/lib/queries/cardPayments";
 
-export function InvoiceFooter({ invoice, onSend }: { invoice: InvoiceDetail; onSend: () => void }) {
-  const paymentSheet = useDisclosure();
-  const isDraft = invoice.status === "draft";
-  return (
-    <ActionBar>
-      {invoice.balanceMinor > 0 && (
-        <Button
-          fill
-          label={t("payments.record")}
-          variant={isDraft ? "secondary" : "primary"}
-          needsConnection
-          onPress={paymentSheet.open}
-        />
-      )}
-      {isDraft && (
-        <Button
-          fill
-          label={t("documents.send")}
-          icon="paper-plane-outline"
-          variant="primary"
-          needsConnection
-          onPress={onSend}
-        />
-      )}
-      {paymentSheet.isOpen && <RecordPaymentSheet invoice={invoice} onClose={paymentSheet.close} />}
-    </ActionBar>
-  );
+export function InvoiceFooter({ invoice, onOpenSheet }: InvoiceControlsProps) {
+  const { status, balanceMinor, pendingAttempt } = invoice;
+  const canTakeCard = useCanTakeCards() && !pendingAttempt;
+  const record = { label: t("payments.record"), onPress: () => onOpenSheet("record") };
+  const takeCard = { label: t("payments.card.take"), onPress: () => onOpenSheet("card") };
+
+  if (status === "draft") {
+    return (
+      <NextStepBar
+        secondary={balanceMinor > 0 && record}
+        primary={{ label: t("documents.send"), icon: "paper-plane-outline", onPress: () => onOpenSheet("send") }}
+      />
+    );
+  }
+  return canTakeCard ? <NextStepBar secondary={record} primary={takeCard} /> : <NextStepBar primary={record} />;
 }

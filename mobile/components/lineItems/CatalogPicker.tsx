@@ -78,8 +78,14 @@ function CatalogSearchList({ onPick, onPickCustom }: CatalogSearchListProps) {
   );
 }
 
+interface CatalogPickerProps {
+  canBeOptional?: boolean;
+  onAdd: (line: LineValues) => void;
+  onClose: () => void;
+}
+
 /** Adds a line from the catalog, or from free text. */
-export function CatalogPicker({ onAdd, onClose }: { onAdd: (line: LineValues) => void; onClose: () => void }) {
+export function CatalogPicker({ canBeOptional, onAdd, onClose }: CatalogPickerProps) {
   const [description, setDescription] = useState<string>();
 
   function addItem(item: CatalogItemDetail) {
@@ -87,7 +93,9 @@ export function CatalogPicker({ onAdd, onClose }: { onAdd: (line: LineValues) =>
     onClose();
   }
 
-  if (description !== undefined) return <LineItemSheet line={{ description }} onSubmit={onAdd} onClose={onClose} />;
+  if (description !== undefined) {
+    return <LineItemSheet line={{ description }} canBeOptional={canBeOptional} onSubmit={onAdd} onClose={onClose} />;
+  }
   return (
     <Sheet title={t("lineItems.add")} layout="list" onClose={onClose}>
       <CatalogSearchList onPick={addItem} onPickCustom={setDescription} />

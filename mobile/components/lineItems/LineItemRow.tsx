@@ -1,7 +1,8 @@
 import { memo } from "react";
 
 import type { LineValues } from "@/components/lineItems/pricing";
-import { ListRow } from "@/components/ui/ListRow";
+import { Badge } from "@/components/ui/Badge";
+import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { calculateLineTotal } from "@/lib/domain/totals";
 import { useFormatters } from "@/lib/hooks/useFormatters";
@@ -9,22 +10,39 @@ import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { formatDecimal } from "@/lib/i18n/locale";
 
-interface LineItemRowProps {
-  line: LineValues;
+interface LineItemRowProps extends Pick<ListRowProps, "leading" | "role" | "aria-checked"> {
+  line: LineValues & { selected?: boolean };
   onPress?: (line: LineValues) => void;
 }
 
-export const LineItemRow = memo(function LineItemRow({ line, onPress }: LineItemRowProps) {
-  const { formatMoney } = useFormatters();
+export const LineItemRow = memo(function LineItemRow({ line, onPress, ...rowProps }: LineItemRowProps) {
+  const { description, qty, unitPriceMinor, taxable, serviceDate, optional, selected } = line;
+  const { formatMoney, formatDate } = useFormatters();
+  const total = formatMoney(calculateLineTotal(line));
+  const isInTotal = !optional || selected;
   return (
     <ListRow
-      title={line.description}
+      title={description}
       subtitle={joinDetails(
-        `${formatDecimal(line.qty)} × ${formatMoney(line.unitPriceMinor)}`,
-        !line.taxable && t("lineItems.noTax"),
+        serviceDate && formatDate(serviceDate),
+        `${formatDecimal(qty)} × ${formatMoney(unitPriceMinor)}`,
+        !taxable && t("lineItems.noTax"),
       )}
-      trailing={<Text variant="rowAmount">{formatMoney(calculateLineTotal(line))}</Text>}
+      trailing={
+        <>
+          <Text variant="rowAmount" color={isInTotal ? "text" : "secondaryText"}>
+            {isInTotal ? total : `+${total}`}
+          </Text>
+          {optional && (
+            <Badge
+              label={t(selected ? "lineItems.chosen" : "lineItems.optional")}
+              tone={selected ? "success" : "neutral"}
+            />
+          )}
+        </>
+      }
       onPress={onPress && (() => onPress(line))}
+      {...rowProps}
     />
   );
 });

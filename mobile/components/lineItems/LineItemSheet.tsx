@@ -18,22 +18,26 @@ import { useAccount } from "@/lib/queries/account";
 
 interface LineItemSheetProps {
   line: Partial<LineValues>;
+  canBeOptional?: boolean;
   onSubmit: (values: LineValues) => void;
   onRemove?: () => void;
   onClose: () => void;
 }
 
-export function LineItemSheet({ line, onSubmit, onRemove, onClose }: LineItemSheetProps) {
+export function LineItemSheet({ line, canBeOptional, onSubmit, onRemove, onClose }: LineItemSheetProps) {
   const { currencyExponent } = useAccount().business;
   const { formatMoney } = useFormatters();
   const amountsSchema = z.object({ qty: quantity, unitPriceMinor: createAmountSchema(currencyExponent) });
   const form = useForm({
-    resolver: zodResolver(z.extend(amountsSchema, { description: requiredText, taxable: z.boolean() })),
+    resolver: zodResolver(
+      z.extend(amountsSchema, { description: requiredText, taxable: z.boolean(), optional: z.boolean() }),
+    ),
     defaultValues: {
       description: line.description ?? "",
       qty: formatDecimal(line.qty ?? "1"),
       unitPriceMinor: line.unitPriceMinor === undefined ? "" : toAmountText(line.unitPriceMinor, currencyExponent),
       taxable: line.taxable ?? true,
+      optional: line.optional ?? false,
     },
   });
   const amounts = amountsSchema.safeParse(useWatch({ control: form.control })).data;
@@ -67,6 +71,14 @@ export function LineItemSheet({ line, onSubmit, onRemove, onClose }: LineItemShe
         </Column>
       </Row>
       <SwitchField control={form.control} name="taxable" label={t("lineItems.taxable")} />
+      {canBeOptional && (
+        <SwitchField
+          control={form.control}
+          name="optional"
+          label={t("lineItems.optional")}
+          hint={t("lineItems.optionalHint")}
+        />
+      )}
       <Row justify="space-between" wrap>
         <Text color="secondaryText">{t("lineItems.lineTotal")}</Text>
         <Text variant="title">{amounts ? formatMoney(calculateLineTotal(amounts)) : "–"}</Text>

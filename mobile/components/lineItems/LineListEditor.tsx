@@ -13,11 +13,12 @@ import { t } from "@/lib/i18n";
 
 interface LineListEditorProps {
   lines: EditableLine[];
+  allowsOptionalLines?: boolean;
   error?: string;
   onChange: (lines: EditableLine[]) => void;
 }
 
-export function LineListEditor({ lines, error, onChange }: LineListEditorProps) {
+export function LineListEditor({ lines, allowsOptionalLines, error, onChange }: LineListEditorProps) {
   const picker = useDisclosure();
   const [editedLine, setEditedLine] = useState<LineValues>();
   const closeSheet = () => setEditedLine(undefined);
@@ -38,10 +39,11 @@ export function LineListEditor({ lines, error, onChange }: LineListEditorProps) 
       </RowGroup>
       <FieldErrorText message={error} />
       <CatalogSuggestions lines={lines} onAdd={addLine} />
-      {picker.isOpen && <CatalogPicker onAdd={addLine} onClose={picker.close} />}
+      {picker.isOpen && <CatalogPicker canBeOptional={allowsOptionalLines} onAdd={addLine} onClose={picker.close} />}
       {editedLine && (
         <LineItemSheet
           line={editedLine}
+          canBeOptional={allowsOptionalLines}
           onSubmit={(values) => onChange(lines.map((line) => (line === editedLine ? { ...line, ...values } : line)))}
           onRemove={removeEditedLine}
           onClose={closeSheet}

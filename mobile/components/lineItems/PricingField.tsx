@@ -6,7 +6,12 @@ import { EditableValueRow } from "@/components/forms/EditableValueRow";
 import type { FieldProps } from "@/components/forms/FieldFrame";
 import { createAmountSchema, percentage, toAmountText } from "@/components/forms/schemas";
 import { LineListEditor } from "@/components/lineItems/LineListEditor";
-import { calculateLiveTotals, hasExcessDiscount, type Pricing } from "@/components/lineItems/pricing";
+import {
+  calculateLiveTotals,
+  hasExcessDiscount,
+  listRequiredLines,
+  type Pricing,
+} from "@/components/lineItems/pricing";
 import { TotalBar, TotalsBreakdown } from "@/components/lineItems/Totals";
 import { RowGroup } from "@/components/ui/Card";
 import { sumLineTotals } from "@/lib/domain/totals";
@@ -21,8 +26,9 @@ type PricingFieldProps<Values extends FieldValues, Output> = Pick<FieldProps<Val
 export function PricingField<Values extends FieldValues, Output>({
   control,
   name,
+  allowsOptionalLines,
   children,
-}: PricingFieldProps<Values, Output> & { children?: ReactNode }) {
+}: PricingFieldProps<Values, Output> & { allowsOptionalLines?: boolean; children?: ReactNode }) {
   const { currencyExponent } = useAccount().business;
   const { formatMoney } = useFormatters();
   const { field, fieldState } = useController({ control, name });
@@ -30,13 +36,17 @@ export function PricingField<Values extends FieldValues, Output>({
   const { lineItems, discountMinor, taxRatePct } = pricing;
   const updatePricing = (change: Partial<Pricing>) => void field.onChange({ ...pricing, ...change });
   const discountSchema = createAmountSchema(currencyExponent, "0").check(
-    z.refine((amountMinor) => amountMinor <= sumLineTotals(lineItems), t("errors.discount_too_large")),
+    z.refine(
+      (amountMinor) => amountMinor <= sumLineTotals(listRequiredLines(lineItems)),
+      t("errors.discount_too_large"),
+    ),
   );
 
   return (
     <>
       <LineListEditor
         lines={lineItems}
+        allowsOptionalLines={allowsOptionalLines}
         error={hasExcessDiscount(pricing) ? t("errors.discount_too_large") : fieldState.error?.message}
         onChange={(lines) => updatePricing({ lineItems: lines })}
       />

@@ -8,6 +8,10 @@ import { t } from "@/lib/i18n";
 
 export interface LineValues extends PricedLine {
   description: string;
+  /** Estimates only. The line is outside the total until the customer chooses it. */
+  optional?: boolean;
+  /** Invoices only. */
+  serviceDate?: string | null;
 }
 
 export interface EditableLine extends LineValues {
@@ -26,8 +30,18 @@ export const pricingSchema = z.custom<Pricing>().check(
   z.refine(({ lineItems }) => sumLineTotals(lineItems) <= MAX_AMOUNT_MINOR, t("errors.total_too_large")),
 );
 
-export function createLine({ description, qty, unitPriceMinor, taxable }: LineValues): EditableLine {
-  return { key: randomUUID(), description, qty, unitPriceMinor, taxable };
+export function createLine(values: LineValues): EditableLine {
+  return { ...values, key: randomUUID() };
+}
+
+/** An optional line that the customer chose is agreed work, so a revision treats it as required. */
+function toEditableLine({ id, totalMinor, optional, selected, ...values }: LineItemDetail): EditableLine {
+  return { ...values, optional: optional && !selected, key: id };
+}
+
+/** Omits unset fields, because each kind of record refuses the fields of the others. */
+function toLineInput({ key, optional, serviceDate, ...line }: EditableLine) {
+  return { ...line, ...(optional && { optional }), ...(serviceDate && { serviceDate }) };
 }
 
 /** Starts from a saved record, or from the business for a new one. */
@@ -37,18 +51,23 @@ export function toPricing(source: {
   discountMinor?: number;
 }): Pricing {
   const { taxRatePct, lineItems = [], discountMinor = 0 } = source;
-  return { lineItems: lineItems.map(createLine), discountMinor, taxRatePct };
+  return { lineItems: lineItems.map(toEditableLine), discountMinor, taxRatePct };
 }
 
 export function toPricingInput({ lineItems, ...pricing }: Pricing): PricingInput {
-  return { ...pricing, lineItems: lineItems.map(({ key, ...line }) => line) };
+  return { ...pricing, lineItems: lineItems.map(toLineInput) };
+}
+
+export function listRequiredLines(lines: LineValues[]): LineValues[] {
+  return lines.filter((line) => !line.optional);
 }
 
 export function hasExcessDiscount({ lineItems, discountMinor }: Pricing): boolean {
-  return discountMinor > sumLineTotals(lineItems);
+  return discountMinor > sumLineTotals(listRequiredLines(lineItems));
 }
 
 /** Removing an item can leave too large a discount. The editor flags it, and shows a total of zero meanwhile. */
 export function calculateLiveTotals({ lineItems, discountMinor, taxRatePct }: Pricing): Totals {
-  return calculateTotals(lineItems, Math.min(discountMinor, sumLineTotals(lineItems)), taxRatePct);
+  const lines = listRequiredLines(lineItems);
+  return calculateTotals(lines, Math.min(discountMinor, sumLineTotals(lines)), taxRatePct);
 }

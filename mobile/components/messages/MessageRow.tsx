@@ -1,19 +1,46 @@
-import { ListRow } from "@/components/ui/ListRow";
+import { openComposerIfNeeded } from "@/components/messages/composer";
+import { type LoggedMessage, MessageSheet } from "@/components/messages/MessageSheet";
+import { describeFailure, describeMessage } from "@/components/messages/messageTexts";
+import { ActionRow } from "@/components/ui/ActionRow";
+import { Text } from "@/components/ui/Text";
 import { IconTile } from "@/components/ui/Tile";
-import type { MessageDetail } from "@/lib/api/schema.generated";
+import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
+import { joinDetails } from "@/lib/i18n/formatters";
+import { useResendMessage } from "@/lib/queries/messages";
+import { showToast } from "@/lib/store/toast";
 
-export function MessageRow({ message }: { message: MessageDetail }) {
+const CHANNEL_ICONS = { sms: "chatbubble-outline", email: "mail-outline", push: "notifications-outline" } as const;
+
+export function MessageRow({ message }: { message: LoggedMessage }) {
+  const { id, channel, status, failure, canResend } = message;
   const { formatDateTime } = useFormatters();
-  const subject = t(`messages.subjects.${message.event}`, { defaultValue: t("messages.subjects.other") });
+  const resendMessage = useResendMessage();
+  const sheet = useDisclosure();
+
+  async function resendAndClose() {
+    const resentMessage = await resendMessage(id);
+    sheet.close();
+    if (!(await openComposerIfNeeded({ messages: [resentMessage] }))) showToast(t("messages.resending"));
+  }
+
   return (
-    <ListRow
-      title={t(`messages.statuses.${message.status}`, { subject, channel: t(`messages.channels.${message.channel}`) })}
-      subtitle={formatDateTime(message.createdAt)}
-      leading={
-        <IconTile icon="paper-plane-outline" tone={message.status === "failed" ? "danger" : "accent"} size={32} />
-      }
-    />
+    <>
+      <ActionRow
+        title={describeMessage(message)}
+        subtitle={joinDetails(message.recipientName, formatDateTime(message.createdAt))}
+        leading={<IconTile icon={CHANNEL_ICONS[channel]} tone={status === "failed" ? "danger" : "accent"} size={32} />}
+        action={canResend && { label: t("messages.resend"), needsConnection: true, onPress: resendAndClose }}
+        onPress={sheet.open}
+      >
+        {failure && (
+          <Text variant="secondary" color="danger">
+            {describeFailure(failure, channel)}
+          </Text>
+        )}
+      </ActionRow>
+      {sheet.isOpen && <MessageSheet message={message} onResend={resendAndClose} onClose={sheet.close} />}
+    </>
   );
 }

@@ -1,56 +1,53 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { FormSheet } from "@/components/forms/FormSheet";
-import { createAmountSchema, toAmountText } from "@/components/forms/schemas";
+import { toAmountText } from "@/components/forms/schemas";
 import { TextField } from "@/components/forms/TextField";
-import type { InvoiceDetail, PaymentInput } from "@/lib/api/schema.generated";
+import { AmountField, createPaymentAmountSchema } from "@/components/payments/AmountField";
+import type { PaymentInput } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
-import { useRecordPayment } from "@/lib/queries/payments";
-import { showToast } from "@/lib/store/toast";
+import { useAccount } from "@/lib/queries/account";
 
 const RECORDED_METHODS = ["cash", "cheque", "bank_transfer", "card_external"] as const;
 
-export function RecordPaymentSheet({ invoice, onClose }: { invoice: InvoiceDetail; onClose: () => void }) {
+interface RecordPaymentSheetProps {
+  title?: string;
+  dueMinor: number;
+  initialMethod?: PaymentInput["method"];
+  onSubmit: (payment: PaymentInput) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** For money that changed hands outside the app. */
+export function RecordPaymentSheet({
+  title = t("payments.record"),
+  dueMinor,
+  initialMethod = "cash",
+  ...sheetProps
+}: RecordPaymentSheetProps) {
+  const { currencyExponent } = useAccount().business;
   const { formatMoney } = useFormatters();
-  const recordPayment = useRecordPayment(invoice.id);
-  const amountSchema = createAmountSchema(invoice.currencyExponent).check(
-    z.positive(t("common.validation.positiveAmount")),
-  );
+  const amountSchema = createPaymentAmountSchema(dueMinor, currencyExponent);
   const form = useForm({
     resolver: zodResolver(
       z.object({ method: z.enum(RECORDED_METHODS), amountMinor: amountSchema, reference: z.string() }),
     ),
-    defaultValues: {
-      method: "cash" as const,
-      amountMinor: toAmountText(invoice.balanceMinor, invoice.currencyExponent),
-      reference: "",
-    },
+    defaultValues: { method: initialMethod, amountMinor: toAmountText(dueMinor, currencyExponent), reference: "" },
   });
   const [method, amountText] = useWatch({ control: form.control, name: ["method", "amountMinor"] });
   const amountMinor = amountSchema.safeParse(amountText).data;
 
-  async function submitPayment(payment: PaymentInput) {
-    const { payments, messages } = await recordPayment(payment);
-    const hasReceipt = messages[0]?.paymentId === payments.at(-1)?.id;
-    void notificationAsync(NotificationFeedbackType.Success);
-    showToast(t(hasReceipt ? "payments.recordedWithReceipt" : "payments.recorded"));
-  }
-
   return (
     <FormSheet
-      title={t("payments.record")}
+      title={title}
       form={form}
-      submitLabel={
-        amountMinor ? t("payments.recordAmount", { amount: formatMoney(amountMinor) }) : t("payments.record")
-      }
+      submitLabel={amountMinor ? t("payments.recordAmount", { amount: formatMoney(amountMinor) }) : title}
       needsConnection
-      onSubmit={submitPayment}
-      onClose={onClose}
+      {...sheetProps}
     >
       <ChoiceField
         control={form.control}
@@ -58,13 +55,7 @@ export function RecordPaymentSheet({ invoice, onClose }: { invoice: InvoiceDetai
         label={t("payments.method")}
         choices={RECORDED_METHODS.map((value) => ({ value, label: t(`statuses.paymentMethod.${value}`) }))}
       />
-      <TextField
-        control={form.control}
-        name="amountMinor"
-        kind="decimal"
-        label={t("payments.amount")}
-        hint={t("payments.balanceHint", { balance: formatMoney(invoice.balanceMinor) })}
-      />
+      <AmountField control={form.control} name="amountMinor" dueMinor={dueMinor} />
       {method !== "cash" && (
         <TextField
           control={form.control}

@@ -4,6 +4,9 @@ import { api } from "@/lib/api/client";
 import type { PrintableDocument } from "@/lib/api/schema.generated";
 import { getDevice } from "@/lib/device/device";
 
+/** How often a record is refetched while an outside service has yet to answer. */
+export const PENDING_POLL_INTERVAL_MS = 2000;
+
 /** Creates a document from `input`, or replaces `saved` if it is still at that version. */
 export interface DocumentSave<Input> {
   saved?: { id: string; version: number };

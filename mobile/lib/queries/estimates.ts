@@ -1,7 +1,13 @@
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { api } from "@/lib/api/client";
-import type { EstimateFilter, EstimateInput, SendInput } from "@/lib/api/schema.generated";
+import type {
+  ApprovalInput,
+  EstimateFilter,
+  EstimateInput,
+  SelectionInput,
+  SendInput,
+} from "@/lib/api/schema.generated";
 import type { DocumentSave } from "@/lib/queries/documents";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
@@ -17,6 +23,22 @@ export function useEstimatesQuery(filter?: EstimateFilter) {
 
 export function useEstimateQuery(id: string) {
   return useQuery({ queryKey: estimateKeys.detail({ id }), queryFn: () => api.get("/estimates/{id}", { id }) });
+}
+
+/** The request is a POST, but it saves nothing. */
+export function useEstimateQuoteQuery(id: string, selection: SelectionInput) {
+  return useQuery({
+    queryKey: ["estimateQuote", id, selection],
+    queryFn: () => api.post("/estimates/{id}/quote", { id, body: selection }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useApproveEstimate(id: string) {
+  return useApiWrite(
+    (body: ApprovalInput, idempotencyKey) => api.post("/estimates/{id}/approve", { id, body, idempotencyKey }),
+    estimateKeys.detail,
+  );
 }
 
 export function useSaveEstimate() {

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/lib/api/client";
 import type { InvoiceFilter, InvoiceInput, SendInput } from "@/lib/api/schema.generated";
-import type { DocumentSave } from "@/lib/queries/documents";
+import { type DocumentSave, PENDING_POLL_INTERVAL_MS } from "@/lib/queries/documents";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
 
@@ -10,6 +10,8 @@ export const invoiceKeys = {
   list: (filter?: InvoiceFilter) => ["invoices", "list", filter],
   detail: ({ id }: { id: string }) => ["invoices", "detail", id],
   openBalances: ["invoices", "openBalances"],
+  syncFailures: ["invoices", "syncFailures"],
+  qrCode: (id: string) => ["invoices", "qrCode", id],
 };
 
 export function useInvoicesQuery(filter?: InvoiceFilter) {
@@ -21,7 +23,16 @@ export function useOpenBalancesQuery() {
 }
 
 export function useInvoiceQuery(id: string) {
-  return useQuery({ queryKey: invoiceKeys.detail({ id }), queryFn: () => api.get("/invoices/{id}", { id }) });
+  return useQuery({
+    queryKey: invoiceKeys.detail({ id }),
+    queryFn: () => api.get("/invoices/{id}", { id }),
+    refetchInterval: ({ state: { data } }) =>
+      data?.pendingAttempt || data?.syncStatus === "pending" ? PENDING_POLL_INTERVAL_MS : false,
+  });
+}
+
+export function useInvoiceQrCodeQuery(id: string) {
+  return useQuery({ queryKey: invoiceKeys.qrCode(id), queryFn: () => api.get("/invoices/{id}/qr-code", { id }) });
 }
 
 export function useSaveInvoice() {
@@ -45,6 +56,13 @@ export function useSendInvoice() {
   return useApiWrite(
     ({ id, ...body }: SendInput & { id: string }, idempotencyKey) =>
       api.post("/invoices/{id}/send", { id, body, idempotencyKey }),
+    invoiceKeys.detail,
+  );
+}
+
+export function useIssueInvoice() {
+  return useApiWrite(
+    (id: string, idempotencyKey) => api.post("/invoices/{id}/issue", { id, idempotencyKey }),
     invoiceKeys.detail,
   );
 }
