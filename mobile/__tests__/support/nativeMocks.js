@@ -21,3 +21,23 @@ jest.mock("@shopify/flash-list", () => {
       createElement(FlatList, { ...props, initialNumToRender: 50, maintainVisibleContentPosition: undefined }),
   };
 });
+
+// expo-router/testing-library installs this module as Reanimated. It lacks some hooks, and resets others on each render.
+jest.mock("react-native-reanimated/mock", () => {
+  const { useState } = require("react");
+  const shippedMock = jest.requireActual("react-native-reanimated/mock");
+  const { useSharedValue: createSharedValue } = shippedMock;
+
+  function createAnimatedRef() {
+    const ref = (component) => void (ref.current = component);
+    return ref;
+  }
+
+  return {
+    ...shippedMock,
+    useSharedValue: (initialValue) => useState(() => createSharedValue(initialValue))[0],
+    useAnimatedRef: () => useState(createAnimatedRef)[0],
+    useComposedEventHandler: () => undefined,
+    useFrameCallback: () => undefined,
+  };
+});

@@ -1,0 +1,1 @@
+export { JobListScreen as default } from "@/components/schedule/JobListScreen";

@@ -1,0 +1,81 @@
+import * as z from "zod/mini";
+
+import { customerSelectionSchema } from "@/components/documents/documentForm";
+import { pricingSchema } from "@/components/lineItems/pricing";
+import type { JobSlot, JobSummary } from "@/lib/api/schema.generated";
+import {
+  addCalendarDays,
+  type CalendarDate,
+  getClockTimeAt,
+  type Instant,
+  toCalendarDate,
+  toClockTime,
+  toTimestamp,
+  toZonedDate,
+} from "@/lib/domain/dates";
+import { moveRule, type RecurrenceRule } from "@/lib/domain/recurrence";
+import { WORKDAY_START_MINUTE } from "@/lib/domain/schedule";
+
+const LATEST_SUGGESTED_MINUTE = 18 * 60;
+
+/** A rule, and the job's date at the time that it was chosen. */
+interface Repeat {
+  rule: RecurrenceRule;
+  anchorDate: CalendarDate;
+}
+
+export const jobSchema = z.object({
+  selection: customerSelectionSchema,
+  title: z.string().check(z.trim()),
+  isScheduled: z.boolean(),
+  date: z.string(),
+  time: z.string(),
+  durationMin: z.number(),
+  assigneeId: z.string(),
+  repeat: z.custom<Repeat | null>(),
+  /** False while a single occurrence of a recurring job is edited. */
+  appliesToSeries: z.boolean(),
+  pricing: pricingSchema,
+  notes: z.string(),
+});
+
+export type JobValues = z.input<typeof jobSchema>;
+export type ValidJobValues = z.output<typeof jobSchema>;
+type StartValues = Pick<JobValues, "date" | "time">;
+
+export function toStartValues(start: Instant, timeZone: string): StartValues {
+  const zonedStart = toZonedDate(start, timeZone);
+  return { date: toCalendarDate(zonedStart), time: toClockTime(zonedStart) };
+}
+
+/** The morning of a future `preferredDate`, or else the next full hour of a working day. */
+export function suggestStart(timeZone: string, preferredDate?: CalendarDate | null): StartValues {
+  const now = toZonedDate(Date.now(), timeZone);
+  const today = toCalendarDate(now);
+  const morning = getClockTimeAt(WORKDAY_START_MINUTE);
+  const nextHourMinute = (now.getHours() + 1) * 60;
+  if (preferredDate && preferredDate > today) return { date: preferredDate, time: morning };
+  if (nextHourMinute > LATEST_SUGGESTED_MINUTE) return { date: addCalendarDays(today, 1), time: morning };
+  return { date: today, time: getClockTimeAt(Math.max(nextHourMinute, WORKDAY_START_MINUTE)) };
+}
+
+export function toSlot({ isScheduled, date, time, assigneeId, durationMin }: JobValues, timeZone: string): JobSlot {
+  if (!isScheduled) return { assigneeId: null, start: null, durationMin };
+  return { assigneeId, start: toTimestamp(date, time, timeZone), durationMin };
+}
+
+export function resolveRule(repeat: Repeat | null, date: CalendarDate): RecurrenceRule | null {
+  if (!repeat) return null;
+  return repeat.anchorDate === date ? repeat.rule : moveRule(repeat.rule, date);
+}
+
+export function toRecurrenceInput({ isScheduled, appliesToSeries, repeat, date }: JobValues): RecurrenceRule | null {
+  return isScheduled && appliesToSeries ? resolveRule(repeat, date) : null;
+}
+
+/** The rule of an active or paused recurrence, without the fields that the server refuses as input. */
+export function getCurrentRule({ recurrence }: JobSummary): RecurrenceRule | null {
+  if (!recurrence) return null;
+  const { id, status, ...rule } = recurrence;
+  return status === "ended" ? null : rule;
+}

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+
+import { useDragController } from "@/components/schedule/drag/DragContext";
+import { UnscheduledList, type UnscheduledProps } from "@/components/schedule/unscheduled/UnscheduledList";
+import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
+import { useDisclosure } from "@/lib/hooks/useDisclosure";
+import { t } from "@/lib/i18n";
+import { createStyles } from "@/lib/theme/theme";
+
+/** Renders nothing while every job has a time. */
+export function UnscheduledTray({ query }: UnscheduledProps) {
+  const styles = useStyles();
+  const { isEnabled, unscheduledRef } = useDragController();
+  const { isOpen, open, close } = useDisclosure();
+  const count = query.data?.length ?? 0;
+  if (count === 0) return null;
+
+  return (
+    <View ref={unscheduledRef} testID="unscheduled" style={styles.tray}>
+      <ListRow
+        title={t(query.hasNextPage ? "schedule.unscheduled.many" : "schedule.unscheduled.count", { count })}
+        subtitle={isOpen && isEnabled ? t("schedule.unscheduled.dragHint") : null}
+        leading={<Icon name="file-tray-outline" color="accent" />}
+        trailing={<Icon name={isOpen ? "chevron-down" : "chevron-up"} />}
+        aria-expanded={isOpen}
+        onPress={isOpen ? close : open}
+      />
+      {isOpen && <UnscheduledList horizontal query={query} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tray: { backgroundColor: colors.accentTint, borderTopWidth: 1, borderColor: colors.primary },
+}));
