@@ -10,7 +10,7 @@ class Role(StrEnum):
 
 
 # Completes the sentence "You are invited as ...".
-ROLE_PHRASES = {Role.ADMIN: "an admin", Role.DISPATCHER: "a dispatcher", Role.TECHNICIAN: "a technician"}
+ROLE_PHRASES = {Role.ADMIN: "an admin", Role.DISPATCHER: "office staff", Role.TECHNICIAN: "a technician"}
 
 
 class Permission(StrEnum):
