@@ -59,9 +59,9 @@ export interface ChoiceGroupProps<T> {
 }
 
 export function ChoiceGroup<T>({ choices, value, onChange, layout = "segmented" }: ChoiceGroupProps<T>) {
-  const chips = choices.map((choice) => (
+  const chips = choices.map((choice, index) => (
     <Chip
-      key={choice.label}
+      key={index}
       role="radio"
       aria-checked={choice.value === value}
       label={choice.label}
