@@ -5,7 +5,10 @@ from datetime import datetime
 from dayrig.domain.clock import get_utc_now
 from dayrig.domain.messages import Channel
 from dayrig.providers.email_sender import OutgoingEmail
-from dayrig.providers.errors import ProviderError
+from dayrig.providers.errors import ProviderError, ProviderRejectedError
+
+# Mail to this address always fails, to try the app's failure states.
+REJECTED_ADDRESS = "rejected@example.com"
 
 
 @dataclass(frozen=True)
@@ -45,6 +48,8 @@ class FakePushSender(RecordingSender):
 
 class FakeEmailSender(RecordingSender):
     def send(self, email: OutgoingEmail) -> None:
+        if email.to == REJECTED_ADDRESS:
+            raise ProviderRejectedError(f"{REJECTED_ADDRESS} accepts no mail.")
         self.record_message(
             RecordedMessage(Channel.EMAIL, email.to, email.text, email.subject, email.html, email.reply_to)
         )
