@@ -44,6 +44,7 @@ export function SignInScreen() {
       <Column gap="md">
         <Button label={t("auth.signIn")} variant="primary" needsConnection onPress={submit} />
         <Button label={t("auth.createAccount")} onPress={() => router.push("/sign-up")} />
+        <Button label={t("auth.join.action")} onPress={() => router.push("/join")} />
       </Column>
     </AuthLayout>
   );

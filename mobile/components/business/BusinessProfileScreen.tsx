@@ -11,6 +11,7 @@ import { navigateBack } from "@/components/navigation/useCloseScreen";
 import { Section } from "@/components/ui/Section";
 import type { SetupOptions } from "@/lib/api/schema.generated";
 import { toServerUrl } from "@/lib/api/transport";
+import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { formatDecimal } from "@/lib/i18n/locale";
 import { useAccount } from "@/lib/queries/account";
@@ -26,6 +27,7 @@ const DUE_OPTIONS = [
 
 export function BusinessProfileScreen({ options }: { options: SetupOptions }) {
   const { business } = useAccount();
+  const { formatPhone } = useFormatters();
   const updateBusiness = useUpdateBusiness();
   const setLogo = useSetLogo();
   const form = useForm({
@@ -34,7 +36,7 @@ export function BusinessProfileScreen({ options }: { options: SetupOptions }) {
       ...business,
       logo: business.logoUrl && toServerUrl(business.logoUrl),
       taxRatePct: formatDecimal(business.taxRatePct),
-      phone: business.phone ?? "",
+      phone: business.phone ? formatPhone(business.phone) : "",
       email: business.email ?? "",
     },
   });

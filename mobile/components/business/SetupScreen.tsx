@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
@@ -9,6 +10,7 @@ import { RegionFields } from "@/components/business/RegionFields";
 import { listStarterItems, StarterCatalog, type StarterSelection } from "@/components/business/StarterCatalog";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TemplateField } from "@/components/messages/TemplateField";
+import { Banner } from "@/components/ui/Banner";
 import { OverflowMenu } from "@/components/ui/Menu";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -66,13 +68,19 @@ export function SetupScreen({ options }: { options: SetupOptions }) {
       actions={
         <OverflowMenu
           title={t("navigation.account")}
-          items={[{ label: t("business.signOut"), icon: "log-out-outline", onPress: signOut }]}
+          items={[{ label: t("account.signOut"), icon: "log-out-outline", onPress: signOut }]}
         />
       }
       form={form}
       submitLabel={t("business.finishSetup")}
       onSubmit={submitSetup}
     >
+      <Banner
+        tone="info"
+        icon="people-outline"
+        message={t("auth.join.prompt")}
+        action={{ label: t("auth.join.promptAction"), onPress: () => router.push("/join") }}
+      />
       <Text color="secondaryText">{t("business.setupIntro")}</Text>
       <BrandingFields control={form.control} />
       {currency && (

@@ -4,7 +4,7 @@ import type { CatalogItemInput } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 
-export function CatalogItemRow({ item, onPress }: { item: CatalogItemInput; onPress: () => void }) {
+export function CatalogItemRow({ item, onPress }: { item: CatalogItemInput; onPress?: () => void }) {
   const { formatMoney } = useFormatters();
   return (
     <ListRow

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useState } from "react";
 
 import { CatalogItemRow } from "@/components/catalog/CatalogItemRow";
@@ -5,6 +6,7 @@ import { CatalogItemSheet } from "@/components/catalog/CatalogItemSheet";
 import { useCatalogSearch } from "@/components/catalog/useCatalogSearch";
 import { Button } from "@/components/ui/Button";
 import { EmptyState, NoResults } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
 import { QueryList } from "@/components/ui/QueryList";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
@@ -55,7 +57,17 @@ export function CatalogScreen() {
     </ActionBar>
   );
   return (
-    <Screen title={t("catalog.title")} footer={footer}>
+    <Screen
+      title={t("catalog.title")}
+      actions={
+        <IconButton
+          icon="push-outline"
+          label={t("customers.import")}
+          onPress={() => router.push("/settings/import?kind=catalog")}
+        />
+      }
+      footer={footer}
+    >
       <QueryList
         query={matchesQuery}
         header={

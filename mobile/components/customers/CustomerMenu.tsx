@@ -5,6 +5,7 @@ import { OverflowMenu } from "@/components/ui/Menu";
 import type { CustomerSummary } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
+import { useEraseCustomer } from "@/lib/queries/customerErasure";
 import { useDeleteCustomer } from "@/lib/queries/customers";
 import { requestConfirmation } from "@/lib/store/confirmation";
 import { showToast } from "@/lib/store/toast";
@@ -12,20 +13,22 @@ import { showToast } from "@/lib/store/toast";
 export function CustomerMenu({ customer: { id, name } }: { customer: CustomerSummary }) {
   const canManage = useHasPermission("manage_customers");
   const canBill = useHasPermission("manage_billing");
+  const canErase = useHasPermission("manage_settings");
   const deleteCustomer = useDeleteCustomer();
+  const eraseCustomer = useEraseCustomer();
   const closeScreen = useCloseScreen();
 
-  async function confirmDeletion() {
+  async function confirmRemoval(kind: "delete" | "erase") {
     const isConfirmed = await requestConfirmation({
-      title: t("customers.delete.title", { name }),
-      message: t("customers.delete.message"),
-      confirmLabel: t("common.delete"),
+      title: t(`customers.${kind}.title`, { name }),
+      message: t(`customers.${kind}.message`),
+      confirmLabel: t(`customers.${kind}.confirm`),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteCustomer(id);
+    await (kind === "erase" ? eraseCustomer(id) : deleteCustomer(id));
     closeScreen();
-    showToast(t("customers.delete.done"));
+    showToast(t(`customers.${kind}.done`));
   }
 
   return (
@@ -42,12 +45,25 @@ export function CustomerMenu({ customer: { id, name } }: { customer: CustomerSum
           icon: "receipt-outline",
           onPress: () => router.push(`/invoices/new?customerId=${id}`),
         },
+        {
+          label: t("customers.messages"),
+          icon: "chatbubbles-outline",
+          onPress: () => router.push(`/messages?customerId=${id}`),
+        },
         canManage && {
           label: t("customers.delete.action"),
           icon: "trash-outline",
           isDestructive: true,
           needsConnection: true,
-          onPress: confirmDeletion,
+          onPress: () => confirmRemoval("delete"),
+        },
+        canErase && {
+          label: t("customers.erase.action"),
+          description: t("customers.erase.hint"),
+          icon: "eye-off-outline",
+          isDestructive: true,
+          needsConnection: true,
+          onPress: () => confirmRemoval("erase"),
         },
       ]}
     />

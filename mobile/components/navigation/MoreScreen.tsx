@@ -1,33 +1,31 @@
 import { router } from "expo-router";
 
+import { MemberPanel } from "@/components/account/MemberPanel";
 import { useDestinations } from "@/components/navigation/destinations";
+import { Badge } from "@/components/ui/Badge";
 import { RowGroup } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { SummaryPanel } from "@/components/ui/SummaryPanel";
-import { Text } from "@/components/ui/Text";
 import { IconTile } from "@/components/ui/Tile";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
 
 export function MoreScreen() {
-  const { business, member } = useAccount();
+  const { business } = useAccount();
   const destinations = useDestinations().filter((destination) => !destination.tabRouteName);
   return (
     <Screen isRoot title={t("navigation.more")}>
       <ScrollContent>
-        <SummaryPanel label={t(`statuses.role.${member.role}`)}>
-          <Text variant="title" color="onPanel">
-            {member.name}
-          </Text>
-          <Text color="onPanelSecondary">{business.name}</Text>
-        </SummaryPanel>
+        <MemberPanel detail={business.name} />
         <RowGroup>
-          {destinations.map(({ name, path, icon }) => (
+          {destinations.map(({ name, path, icon, badge }) => (
             <ListRow
               key={name}
+              aria-label={t(`navigation.${name}`)}
+              aria-valuetext={badge?.description}
               title={t(`navigation.${name}`)}
+              trailing={badge && <Badge label={String(badge.count)} tone="danger" />}
               leading={<IconTile icon={icon} />}
               hasChevron
               onPress={() => router.push(path)}

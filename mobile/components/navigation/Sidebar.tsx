@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDestinations } from "@/components/navigation/destinations";
+import { Badge } from "@/components/ui/Badge";
 import { BrandMark } from "@/components/ui/BrandMark";
 import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
@@ -32,14 +33,17 @@ export function Sidebar() {
         </Text>
       </Row>
       <ScrollView role="tablist" contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        {destinations.map(({ name, path, icon, selectedIcon }) => {
+        {destinations.map(({ name, path, icon, selectedIcon, badge }) => {
           const isSelected = path === selectedPath;
           return (
             <View key={name} style={[styles.item, isSelected && styles.selectedItem]}>
               <ListRow
                 role="tab"
                 aria-selected={isSelected}
+                aria-label={t(`navigation.${name}`)}
+                aria-valuetext={badge?.description}
                 title={t(`navigation.${name}`)}
+                trailing={badge && <Badge label={String(badge.count)} tone="danger" />}
                 titleVariant={isSelected ? "rowTitle" : "body"}
                 leading={<Icon name={isSelected ? selectedIcon : icon} />}
                 isSelected={isSelected}

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MORE_DESTINATION, useDestinations } from "@/components/navigation/destinations";
+import { useTabDestinations } from "@/components/navigation/destinations";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -12,11 +12,11 @@ import { createStyles } from "@/lib/theme/theme";
 export function TabBar({ selectedRouteName }: { selectedRouteName: string | undefined }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const tabs = [...useDestinations().filter((destination) => destination.tabRouteName), MORE_DESTINATION];
+  const tabs = useTabDestinations();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, path, icon, selectedIcon, tabRouteName }) => {
+      {tabs.map(({ name, path, icon, selectedIcon, tabRouteName, badge }) => {
         const isSelected = tabRouteName === selectedRouteName;
         const color = isSelected ? "text" : "secondaryText";
         return (
@@ -24,6 +24,8 @@ export function TabBar({ selectedRouteName }: { selectedRouteName: string | unde
             key={name}
             role="tab"
             aria-selected={isSelected}
+            aria-label={t(`navigation.${name}`)}
+            aria-valuetext={badge?.description}
             style={styles.tab}
             onPress={() => router.navigate(path)}
           >
@@ -32,6 +34,11 @@ export function TabBar({ selectedRouteName }: { selectedRouteName: string | unde
             <Text variant="caption" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
               {t(`navigation.${name}`)}
             </Text>
+            {badge && (
+              <Text variant="caption" color="surface" align="center" allowFontScaling={false} style={styles.badge}>
+                {badge.count}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -43,5 +50,14 @@ const useStyles = createStyles((colors) => ({
   bar: { flexDirection: "row", backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
   tab: { flex: 1, height: 58, alignItems: "center", justifyContent: "center", gap: 1 },
   indicator: { position: "absolute", top: -1, width: 28, height: 3, backgroundColor: colors.primary },
+  badge: {
+    position: "absolute",
+    top: 6,
+    left: "58%",
+    minWidth: 18,
+    paddingHorizontal: 4,
+    paddingVertical: 1,
+    backgroundColor: colors.danger,
+  },
   label: { fontSize: 11.5, letterSpacing: -0.1 },
 }));

@@ -1,7 +1,9 @@
 import type { IconName } from "@/components/ui/Icon";
 import type { Permission } from "@/lib/api/schema.generated";
+import { t } from "@/lib/i18n";
 import type navigationTexts from "@/lib/i18n/en/navigation.json";
 import { useAccount } from "@/lib/queries/account";
+import { useNewBookingCount } from "@/lib/queries/bookings";
 
 export interface Destination {
   name: keyof typeof navigationTexts;
@@ -11,6 +13,8 @@ export interface Destination {
   /** The route's name in the tab navigator. Destinations without one are listed under More. */
   tabRouteName?: string;
   permission?: Permission;
+  /** The number of items that wait there, and what a screen reader says of them. */
+  badge?: { count: number; description: string };
 }
 
 const DESTINATIONS: Destination[] = [
@@ -38,7 +42,7 @@ const DESTINATIONS: Destination[] = [
   { name: "account", path: "/account", icon: "person-outline", selectedIcon: "person" },
 ];
 
-export const MORE_DESTINATION: Destination = {
+const MORE_DESTINATION: Destination = {
   name: "more",
   path: "/more",
   icon: "ellipsis-horizontal-outline",
@@ -49,5 +53,15 @@ export const MORE_DESTINATION: Destination = {
 /** The destinations that the member may open. The tabs, More and the sidebar all come from this list. */
 export function useDestinations(): Destination[] {
   const { permissions } = useAccount();
-  return DESTINATIONS.filter(({ permission }) => !permission || permissions.includes(permission));
+  const { count } = useNewBookingCount();
+  const badge = count > 0 ? { count, description: t("bookings.newCount", { count }) } : undefined;
+  const permitted = DESTINATIONS.filter(({ permission }) => !permission || permissions.includes(permission));
+  return permitted.map((destination) => (destination.name === "bookings" ? { ...destination, badge } : destination));
+}
+
+/** The More tab carries the badge of the destination that it lists. */
+export function useTabDestinations(): Destination[] {
+  const destinations = useDestinations();
+  const badge = destinations.find((destination) => destination.badge)?.badge;
+  return [...destinations.filter((destination) => destination.tabRouteName), { ...MORE_DESTINATION, badge }];
 }

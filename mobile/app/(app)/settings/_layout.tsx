@@ -1,12 +1,5 @@
-import { Stack } from "expo-router";
-
-import { RequirePermission } from "@/components/navigation/RequirePermission";
-import { useStackOptions } from "@/components/navigation/useStackOptions";
+import { GuardedStack } from "@/components/navigation/GuardedStack";
 
 export default function SettingsStack() {
-  return (
-    <RequirePermission permission="manage_settings">
-      <Stack screenOptions={useStackOptions()} />
-    </RequirePermission>
-  );
+  return <GuardedStack permission="manage_settings" />;
 }

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { OutstandingScreen } from "@/components/reports/OutstandingScreen";
+
+export default function OutstandingRoute() {
+  const { age } = useLocalSearchParams<{ age?: string }>();
+  return <OutstandingScreen initialAge={age} />;
+}

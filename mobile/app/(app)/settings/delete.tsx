@@ -1,0 +1,1 @@
+export { DeleteBusinessScreen as default } from "@/components/settings/DeleteBusinessScreen";

@@ -1,0 +1,1 @@
+export { RuleListScreen as default } from "@/components/notificationRules/RuleListScreen";

@@ -1,0 +1,30 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { api } from "@/lib/api/client";
+import type { InvoiceAge, ReportInterval, ReportPreset } from "@/lib/api/schema.generated";
+import type { CalendarDate } from "@/lib/domain/dates";
+import { usePagedQuery } from "@/lib/queries/usePagedQuery";
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+}
+
+export type ReportPeriod = { preset: ReportPreset } | DateRange;
+
+/** Without `interval`, the server chooses one from the length of `period`. */
+export function useReportQuery(period: ReportPeriod, interval?: ReportInterval) {
+  return useQuery({
+    queryKey: ["reports", "summary", period, interval],
+    queryFn: () => api.get("/reports/summary", { query: { ...period, interval } }),
+    placeholderData: keepPreviousData,
+    meta: { tables: ["payments", "invoices", "estimates", "jobs"] },
+  });
+}
+
+export function useOutstandingInvoicesQuery(age?: InvoiceAge) {
+  return usePagedQuery(["reports", "outstanding", age], (page) =>
+    api.get("/reports/outstanding-invoices", { query: { ...page, age } }),
+  );
+}
