@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { CheckoutStepSheet } from "@/components/checkout/CheckoutStepSheet";
 import {
@@ -10,7 +10,6 @@ import {
 } from "@/components/checkout/methods";
 import { useCheckout } from "@/components/checkout/useCheckout";
 import { Button } from "@/components/ui/Button";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Row } from "@/components/ui/Flex";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
@@ -42,15 +41,16 @@ function CheckoutMethods({ job, dueMinor, onSelect }: CheckoutMethodsProps) {
       <Section title={title}>
         <Row gap="sm" align="stretch" wrap>
           {methods.map((method) => (
-            <Button
-              key={method}
-              fill
-              label={t(`payments.checkout.methods.${method}.action`)}
-              icon={METHOD_ICONS[method]}
-              disabled={runningMethod !== undefined && runningMethod !== method}
-              needsConnection
-              onPress={() => selectMethod(method)}
-            />
+            <View key={method} style={styles.cell}>
+              <Button
+                fill
+                label={t(`payments.checkout.methods.${method}.action`)}
+                icon={METHOD_ICONS[method]}
+                disabled={runningMethod !== undefined && runningMethod !== method}
+                needsConnection
+                onPress={() => selectMethod(method)}
+              />
+            </View>
           ))}
         </Row>
       </Section>
@@ -75,11 +75,6 @@ export function CheckoutSheet({ job, onClose }: { job: JobDetail; onClose: () =>
   const dueMinor = job.invoice?.balanceMinor ?? job.totalMinor;
   const checkout = useCheckout({ onCheckOut: useCheckOutJob(job.id), onFinish: onClose });
 
-  function openItems() {
-    onClose();
-    router.push(`/jobs/${job.id}/items`);
-  }
-
   if (checkout.step) return <CheckoutStepSheet checkout={checkout} dueMinor={dueMinor} />;
   return (
     <Sheet
@@ -87,27 +82,9 @@ export function CheckoutSheet({ job, onClose }: { job: JobDetail; onClose: () =>
       footer={<Button fill label={t("payments.checkout.later")} variant="subtle" onPress={onClose} />}
       onClose={onClose}
     >
-      {job.lineItems.length > 0 || dueMinor > 0 ? (
-        <CheckoutMethods
-          job={job}
-          dueMinor={dueMinor}
-          onSelect={(method) => checkout.startCheckout(method, dueMinor)}
-        />
-      ) : (
-        <EmptyState
-          icon="pricetags-outline"
-          title={t("payments.checkout.noItemsTitle")}
-          message={t("payments.checkout.noItemsMessage")}
-        >
-          <Button
-            label={t("payments.checkout.addItems")}
-            icon="add"
-            variant="primary"
-            needsConnection
-            onPress={openItems}
-          />
-        </EmptyState>
-      )}
+      <CheckoutMethods job={job} dueMinor={dueMinor} onSelect={(method) => checkout.startCheckout(method, dueMinor)} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: "44%" } });

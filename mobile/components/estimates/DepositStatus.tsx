@@ -8,6 +8,7 @@ import { IconTile } from "@/components/ui/Tile";
 import type { DepositDetail, EstimateDetail } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
+import { joinDetails } from "@/lib/i18n/formatters";
 import { formatDecimal } from "@/lib/i18n/locale";
 
 const STATE_TONES = { onApproval: "neutral", due: "warning", paid: "success", notDue: "neutral" } as const;
@@ -33,9 +34,12 @@ export function DepositStatus({ estimate, deposit }: { estimate: EstimateDetail;
           title={
             depositPct ? t("billing.deposit.withRate", { rate: formatDecimal(depositPct) }) : t("billing.deposit.name")
           }
-          subtitle={t(`billing.deposit.states.${state}`, { due: formatMoney(dueMinor), paid: formatMoney(paidMinor) })}
+          subtitle={joinDetails(
+            t(`billing.deposit.states.${state}`),
+            state === "due" && paidMinor > 0 && t("payments.paid.amount", { amount: formatMoney(paidMinor) }),
+          )}
           leading={<IconTile icon={state === "paid" ? "checkmark" : "wallet-outline"} tone={STATE_TONES[state]} />}
-          trailing={<Text variant="rowAmount">{formatMoney(amountMinor)}</Text>}
+          trailing={<Text variant="rowAmount">{formatMoney(dueMinor || paidMinor || amountMinor)}</Text>}
           hasChevron={canOpenInvoice}
           onPress={canOpenInvoice ? () => router.push(`/invoices/${invoiceId}`) : undefined}
         />

@@ -9,6 +9,7 @@ import { NotesSection } from "@/components/ui/NotesSection";
 import { Section } from "@/components/ui/Section";
 import { EstimateBadge } from "@/components/ui/StatusBadges";
 import { SummaryPanel } from "@/components/ui/SummaryPanel";
+import { Text } from "@/components/ui/Text";
 import type { EstimateDetail } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
@@ -40,12 +41,14 @@ export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
         label={revision > 1 ? t("billing.estimate.revision", { revision }) : t("billing.estimate.total")}
         amount={formatMoney(estimate.totalMinor)}
         badge={<EstimateBadge status={status} />}
-        detail={joinDetails(
-          estimate.customer.name,
-          estimate.title,
-          !estimate.answeredAt && t("billing.validUntil", { date: formatDate(estimate.validUntil) }),
+        detail={joinDetails(estimate.customer.name, estimate.title)}
+      >
+        {status !== "approved" && status !== "declined" && (
+          <Text variant="secondary" color="onPanelSecondary">
+            {t("billing.validUntil", { date: formatDate(estimate.validUntil) })}
+          </Text>
         )}
-      />
+      </SummaryPanel>
       {status === "expired" && (
         <Banner tone="warning" icon="time-outline" message={t("billing.estimate.expiredNotice")} />
       )}

@@ -12,14 +12,22 @@ import { formatDecimal } from "@/lib/i18n/locale";
 
 interface LineItemRowProps extends Pick<ListRowProps, "leading" | "role" | "aria-checked"> {
   line: LineValues & { selected?: boolean };
+  /** The customer has signed, so an unselected optional line is no longer on offer. */
+  isSelectionFinal?: boolean;
   onPress?: (line: LineValues) => void;
 }
 
-export const LineItemRow = memo(function LineItemRow({ line, onPress, ...rowProps }: LineItemRowProps) {
+export const LineItemRow = memo(function LineItemRow({
+  line,
+  isSelectionFinal,
+  onPress,
+  ...rowProps
+}: LineItemRowProps) {
   const { description, qty, unitPriceMinor, taxable, serviceDate, optional, selected } = line;
   const { formatMoney, formatDate } = useFormatters();
   const total = formatMoney(calculateLineTotal(line));
   const isInTotal = !optional || selected;
+  const unselectedLabel = t(isSelectionFinal ? "lineItems.notChosen" : "lineItems.optional");
   return (
     <ListRow
       title={description}
@@ -34,10 +42,7 @@ export const LineItemRow = memo(function LineItemRow({ line, onPress, ...rowProp
             {isInTotal ? total : `+${total}`}
           </Text>
           {optional && (
-            <Badge
-              label={t(selected ? "lineItems.chosen" : "lineItems.optional")}
-              tone={selected ? "success" : "neutral"}
-            />
+            <Badge label={selected ? t("lineItems.chosen") : unselectedLabel} tone={selected ? "success" : "neutral"} />
           )}
         </>
       }

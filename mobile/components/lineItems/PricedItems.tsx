@@ -8,7 +8,7 @@ export function PricedItems({ record }: { record: EstimateDetail | JobDetail | I
   return (
     <RowGroup>
       {record.lineItems.map((line) => (
-        <LineItemRow key={line.id} line={line} />
+        <LineItemRow key={line.id} line={line} isSelectionFinal={record.status === "approved"} />
       ))}
       <TotalsBreakdown totals={record} hasTotalLine />
     </RowGroup>

@@ -34,6 +34,8 @@ export function PricingField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const pricing: Pricing = field.value;
   const { lineItems, discountMinor, taxRatePct } = pricing;
+  const totals = calculateLiveTotals(pricing);
+  const hasBreakdown = (discountMinor > 0 || totals.taxMinor > 0) && !hasExcessDiscount(pricing);
   const updatePricing = (change: Partial<Pricing>) => void field.onChange({ ...pricing, ...change });
   const discountSchema = createAmountSchema(currencyExponent, "0").check(
     z.refine(
@@ -71,9 +73,7 @@ export function PricingField<Values extends FieldValues, Output>({
         />
         {children}
       </RowGroup>
-      {lineItems.length > 0 && !hasExcessDiscount(pricing) && (
-        <TotalsBreakdown totals={{ ...pricing, ...calculateLiveTotals(pricing) }} />
-      )}
+      {hasBreakdown && <TotalsBreakdown totals={{ ...pricing, ...totals }} />}
     </>
   );
 }

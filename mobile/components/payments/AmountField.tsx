@@ -7,11 +7,8 @@ import { TextField } from "@/components/forms/TextField";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 
-export function createPaymentAmountSchema(dueMinor: number, currencyExponent: number) {
-  return createAmountSchema(currencyExponent).check(
-    z.positive(t("common.validation.positiveAmount")),
-    z.lte(dueMinor, t("errors.amount_exceeds_balance")),
-  );
+export function createPaymentAmountSchema(currencyExponent: number) {
+  return createAmountSchema(currencyExponent).check(z.positive(t("common.validation.positiveAmount")));
 }
 
 export function AmountField<Values extends FieldValues, Output>({

@@ -27,10 +27,11 @@ const CARD_METHODS = ["card_app", "card_phone"] as const;
 function ChargeForm({ payable, onCharge }: { payable: Payable; onCharge: (charge: ChargeInput) => Promise<void> }) {
   const { dueMinor, version } = payable;
   const { currencyExponent } = useAccount().business;
+  const amountSchema = createPaymentAmountSchema(currencyExponent).check(
+    z.lte(dueMinor, t("errors.amount_exceeds_balance")),
+  );
   const form = useForm({
-    resolver: zodResolver(
-      z.object({ method: z.enum(CARD_METHODS), amountMinor: createPaymentAmountSchema(dueMinor, currencyExponent) }),
-    ),
+    resolver: zodResolver(z.object({ method: z.enum(CARD_METHODS), amountMinor: amountSchema })),
     defaultValues: { method: "card_app" as const, amountMinor: toAmountText(dueMinor, currencyExponent) },
   });
 

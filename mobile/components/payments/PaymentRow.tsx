@@ -19,6 +19,11 @@ import { showToast } from "@/lib/store/toast";
 
 const GATEWAY_METHODS: PaymentMethod[] = ["card_app", "card_phone", "card_web"];
 
+function describePayment({ method, isDeposit }: PaymentDetail): string {
+  if (isDeposit) return joinDetails(t("billing.deposit.name"), t(`statuses.paymentMethod.${method}`));
+  return t(`payments.entries.${method}`);
+}
+
 function PaymentMenu({
   payment,
   onSend,
@@ -48,7 +53,7 @@ function PaymentMenu({
 
   return (
     <MenuSheet
-      title={joinDetails(t(`payments.entries.${method}`), amount)}
+      title={joinDetails(describePayment(payment), amount)}
       onClose={onClose}
       items={[
         {
@@ -83,12 +88,8 @@ export function PaymentRow({ invoice, payment }: { invoice: InvoiceDetail; payme
   return (
     <>
       <HistoryRow
-        title={t(`payments.entries.${payment.method}`)}
-        subtitle={joinDetails(
-          payment.isDeposit && t("payments.depositNote"),
-          payment.reference,
-          findSentReceipt(invoice, payment.id) && t("payments.receiptSentNote"),
-        )}
+        title={describePayment(payment)}
+        subtitle={joinDetails(payment.reference, findSentReceipt(invoice, payment.id) && t("payments.receiptSentNote"))}
         occurredAt={payment.createdAt}
         icon={payment.method.startsWith("card") ? "card-outline" : "cash-outline"}
         tone={payment.refundedAt ? "neutral" : "success"}

@@ -31,7 +31,8 @@ export function RecordPaymentSheet({
 }: RecordPaymentSheetProps) {
   const { currencyExponent } = useAccount().business;
   const { formatMoney } = useFormatters();
-  const amountSchema = createPaymentAmountSchema(dueMinor, currencyExponent);
+  // Only the server checks the balance: after a lost response, `dueMinor` already excludes the payment being retried.
+  const amountSchema = createPaymentAmountSchema(currencyExponent);
   const form = useForm({
     resolver: zodResolver(
       z.object({ method: z.enum(RECORDED_METHODS), amountMinor: amountSchema, reference: z.string() }),

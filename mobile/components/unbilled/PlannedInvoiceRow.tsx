@@ -24,7 +24,8 @@ export function PlannedInvoiceRow({ plan, isIncluded, onToggle, onOpen }: Planne
   const { customer, jobs, channel, paidMinor, problem } = plan;
   const { formatMoney } = useFormatters();
   const color = isIncluded ? "text" : "secondaryText";
-  const delivery = channel && t("billing.unbilled.byChannel", { channel: t(`messages.channels.${channel}`) });
+  const delivery =
+    channel && !problem && t("billing.unbilled.byChannel", { channel: t(`messages.channels.${channel}`) });
   return (
     <Row align="stretch">
       <Touchable

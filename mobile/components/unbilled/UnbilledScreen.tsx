@@ -9,7 +9,7 @@ import { SummaryPanel } from "@/components/ui/SummaryPanel";
 import { BatchScreen } from "@/components/unbilled/BatchScreen";
 import { CustomerJobsSheet } from "@/components/unbilled/CustomerJobsSheet";
 import { PlannedInvoiceRow } from "@/components/unbilled/PlannedInvoiceRow";
-import { addListKey, listJobIds, sumBalances } from "@/components/unbilled/plannedInvoices";
+import { addListKey, isBillable, listJobIds, sumBalances } from "@/components/unbilled/plannedInvoices";
 import { useInvoiceBatch } from "@/components/unbilled/useInvoiceBatch";
 import type { PlannedInvoice } from "@/lib/api/schema.generated";
 import { toggleItem } from "@/lib/domain/lists";
@@ -27,7 +27,7 @@ function ReviewScreen({ onSend }: { onSend: (plans: PlannedInvoice[]) => Promise
 
   const plans = plansQuery.data ?? [];
   const includedPlans = plans.filter(({ customer }) => !excludedCustomerIds.includes(customer.id));
-  const billablePlans = includedPlans.filter(({ problem }) => problem !== "no_line_items");
+  const billablePlans = includedPlans.filter(isBillable);
   const count = billablePlans.length;
   const amount = formatMoney(sumBalances(billablePlans));
 

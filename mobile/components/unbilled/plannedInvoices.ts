@@ -1,5 +1,9 @@
 import type { PlannedInvoice } from "@/lib/api/schema.generated";
 
+export function isBillable({ problem }: PlannedInvoice): boolean {
+  return problem !== "no_line_items";
+}
+
 export function listJobIds(plans: PlannedInvoice[]): string[] {
   return plans.flatMap(({ jobs }) => jobs.map(({ id }) => id));
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { listJobIds } from "@/components/unbilled/plannedInvoices";
+import { isBillable, listJobIds } from "@/components/unbilled/plannedInvoices";
 import type { PlannedInvoice } from "@/lib/api/schema.generated";
 import { useBillJobs } from "@/lib/queries/unbilledWork";
 
@@ -43,7 +43,9 @@ export function useInvoiceBatch() {
   }
 
   function startBatch(plans: PlannedInvoice[]) {
-    return resumeBatch({ plannedCount: plans.length, remainingPlans: plans, results: [], skippedJobCount: 0 });
+    const remainingPlans = plans.filter(isBillable);
+    const results = plans.filter((plan) => !isBillable(plan));
+    return resumeBatch({ plannedCount: remainingPlans.length, remainingPlans, results, skippedJobCount: 0 });
   }
 
   return { batch, startBatch, resumeBatch };
