@@ -16,3 +16,14 @@ export async function bookJob(owner: TestUser, customerName: string, time: strin
   const slot = time ? { start: toStart(time), assigneeId: await owner.getMemberId() } : {};
   return owner.createJob({ customerId: customer.id, addressId: customer.addresses[0].id, ...slot, ...fields });
 }
+
+/** Spreads `jobCount` jobs for `owner` over the week of `TEST_DATE`, 25 minutes apart from 03:00. */
+export async function bookWeekOfJobs(owner: TestUser, jobCount: number): Promise<void> {
+  const fields = { customerId: (await owner.createCustomer()).id, assigneeId: await owner.getMemberId() };
+  const firstStartMs = Date.parse(toStart("03:00", "2036-01-14"));
+  for (let index = 0; index < jobCount; index += 1) {
+    const offsetMinutes = (index % 7) * 24 * 60 + Math.floor(index / 7) * 25;
+    const start = new Date(firstStartMs + offsetMinutes * 60_000);
+    await owner.createJob({ ...fields, start, lineItems: [], confirmOverlap: true });
+  }
+}

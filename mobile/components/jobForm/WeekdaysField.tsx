@@ -19,7 +19,7 @@ export function WeekdaysField({ control }: { control: Control<CustomRepeatValues
 
   return (
     <FieldFrame label={t("jobForm.repeat.on")} error={fieldState.error?.message}>
-      <Row gap="sm" wrap>
+      <Row gap="xs" wrap>
         {ISO_WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}

@@ -7,7 +7,7 @@ import type { RecurrenceRule } from "@/lib/domain/recurrence";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 
-const WEEKDAY_PATTERNS = { narrow: "EEEEE", short: "EEE", long: "EEEE" };
+const WEEKDAY_PATTERNS = { narrow: "EEEEEE", short: "EEE", long: "EEEE" };
 
 export function formatWeekday(isoWeekday: number, width: keyof typeof WEEKDAY_PATTERNS): string {
   return format(setISODay(new Date(2000, 0, 1), isoWeekday), WEEKDAY_PATTERNS[width]);

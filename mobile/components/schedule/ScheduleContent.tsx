@@ -20,6 +20,7 @@ import { RefreshFailure } from "@/components/ui/refresh";
 import { PageSkeleton } from "@/components/ui/Skeleton";
 import type { JobSummary } from "@/lib/api/schema.generated";
 import type { DropTarget } from "@/lib/domain/dragGeometry";
+import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
 import { useLayout } from "@/lib/hooks/useLayout";
 import { useHasPermission } from "@/lib/queries/account";
@@ -30,6 +31,7 @@ export function ScheduleContent(props: SelectionProps) {
   const { hasDetailPane } = useLayout();
   const isOnline = useIsOnline();
   const canDrag = useHasPermission("dispatch_jobs") && isOnline;
+  const tray = useDisclosure();
   const moveJob = useMoveJob();
 
   const workweeks = weekQuery.data ?? [];
@@ -61,7 +63,7 @@ export function ScheduleContent(props: SelectionProps) {
             {renderView}
           </QueryBoundary>
         </Column>
-        {board && !hasDetailPane && <UnscheduledTray query={unscheduledQuery} />}
+        {board && !hasDetailPane && <UnscheduledTray query={unscheduledQuery} disclosure={tray} />}
       </Column>
       {hasDetailPane && <UnscheduledPanel query={unscheduledQuery} />}
     </DragProvider>

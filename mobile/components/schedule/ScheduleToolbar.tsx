@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { DayButton } from "@/components/schedule/DayButton";
 import { useDragController } from "@/components/schedule/drag/DragContext";
+import { shortenName } from "@/components/schedule/labels";
 import { listJobs, type SelectionProps, selectWorkdays } from "@/components/schedule/selection";
 import type { Workweek } from "@/components/schedule/useScheduleQuery";
 import { ChoiceGroup } from "@/components/ui/Chip";
@@ -59,7 +60,11 @@ function WeekStrip({ workweeks, selection, onSelect }: ToolbarProps) {
 }
 
 function AssigneeFilter({ workweeks, selection, onSelect }: ToolbarProps) {
-  const choices = workweeks.map(({ assignee }) => ({ value: assignee.id, label: assignee.name }));
+  const names = workweeks.map(({ assignee }) => assignee.name);
+  const choices = workweeks.map(({ assignee: { id, name, isActive } }) => ({
+    value: id,
+    label: isActive ? shortenName(name, names) : name,
+  }));
   return (
     <ChoiceGroup
       layout="scroll"

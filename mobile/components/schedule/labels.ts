@@ -26,3 +26,10 @@ export function formatJobTimes(segment: Segment<ScheduledJob>, { formatTime, for
   if (elapsedMinutes < job.durationMin) return { start: formatTime(job.start), end: formatTime(getEndMs(job)) };
   return { start: formatClockTime(getClockTimeAt(startMinute)), end: formatClockTime(getClockTimeAt(endMinute)) };
 }
+
+/** The first word of `name`, unless another of `allNames` starts with it too. */
+export function shortenName(name: string, allNames: string[]): string {
+  const getFirstName = (fullName: string) => fullName.split(" ")[0] ?? fullName;
+  const matchCount = allNames.filter((otherName) => getFirstName(otherName) === getFirstName(name)).length;
+  return matchCount > 1 ? name : getFirstName(name);
+}

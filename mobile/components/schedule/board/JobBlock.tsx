@@ -6,6 +6,7 @@ import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { STATUS_TONES } from "@/components/ui/StatusBadges";
 import { Text } from "@/components/ui/Text";
+import { clamp } from "@/lib/domain/dragGeometry";
 import type { Segment } from "@/lib/domain/schedule";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
@@ -20,11 +21,22 @@ const MAX_NAME_LINES = 3;
 // A block's height is its duration, so its text cannot grow far. The list view scales fully.
 const MAX_FONT_SCALE = 1.15;
 
+/** What a block has room for under the customer's name. A status other than scheduled replaces `title` and `time`. */
+export type BlockDetail = "none" | "time" | "title" | "all";
+
 interface JobBlockProps {
   segment: Segment<ScheduledJob>;
   height: number;
-  /** What follows the customer's name on a job that is only scheduled. `none` is for a narrow column. */
-  detail: "title" | "time" | "none";
+  detail: BlockDetail;
+}
+
+/** One word a line, because a narrow column would otherwise break inside words. */
+function StackedName({ name, lineCount }: { name: string; lineCount: number }) {
+  return name.split(/\s+/, lineCount).map((word, index) => (
+    <Text key={index} variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.narrowName}>
+      {word}
+    </Text>
+  ));
 }
 
 export function JobBlock({ segment, height, detail }: JobBlockProps) {
@@ -32,20 +44,23 @@ export function JobBlock({ segment, height, detail }: JobBlockProps) {
   const { job, isContinuation } = segment;
   const tone = STATUS_TONES[job.status];
   const times = formatJobTimes(segment, useFormatters());
+  const timeRange = t("schedule.timeRange", times);
   const statusText = t(`statuses.job.${job.status}`);
   const isNarrow = detail === "none";
   const lineCount = Math.floor((height - spacing.md) / LINE_HEIGHT);
+  const nameLineCount = detail === "all" ? 1 : clamp(lineCount - 1, 1, MAX_NAME_LINES);
+  const detailTextProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE, style: styles.detail };
 
   function getDetailText(): string {
     if (isContinuation) return t("schedule.until", { time: times.end });
-    if (job.status !== "scheduled") return statusText;
+    if (job.status !== "scheduled") return joinDetails(statusText, detail === "all" && job.title);
     return detail === "time" ? times.start : job.title;
   }
 
   return (
     <DraggableJob
       job={job}
-      label={joinDetails(job.customer.name, job.title, t("schedule.timeRange", times), statusText)}
+      label={joinDetails(job.customer.name, job.title, timeRange, statusText)}
       isLocked={isContinuation}
       style={[
         styles.block,
@@ -53,21 +68,25 @@ export function JobBlock({ segment, height, detail }: JobBlockProps) {
         { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] },
       ]}
     >
-      <Text
-        variant="caption"
-        numberOfLines={Math.max(1, Math.min(MAX_NAME_LINES, isNarrow ? lineCount : lineCount - 1))}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={isNarrow && styles.narrowName}
-      >
-        {job.customer.name}
-      </Text>
-      {!isNarrow && (
-        <Row gap="xs">
-          <Text color={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.detail}>
-            {getDetailText()}
+      {isNarrow ? (
+        <StackedName name={job.customer.name} lineCount={Math.max(2, lineCount)} />
+      ) : (
+        <>
+          <Text variant="caption" numberOfLines={nameLineCount} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {job.customer.name}
           </Text>
-          {job.recurrence?.status === "active" && <Icon name="repeat" size={13} color={tone} />}
-        </Row>
+          <Row gap="xs">
+            <Text color={tone} {...detailTextProps}>
+              {getDetailText()}
+            </Text>
+            {job.recurrence?.status === "active" && <Icon name="repeat" size={13} color={tone} />}
+          </Row>
+          {detail === "all" && lineCount > 2 && (
+            <Text color="secondaryText" {...detailTextProps}>
+              {joinDetails(timeRange, job.address?.line)}
+            </Text>
+          )}
+        </>
       )}
     </DraggableJob>
   );

@@ -2,7 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptySlot } from "@/components/schedule/board/EmptySlot";
-import { JobBlock } from "@/components/schedule/board/JobBlock";
+import { type BlockDetail, JobBlock } from "@/components/schedule/board/JobBlock";
 import { NowLine } from "@/components/schedule/board/NowLine";
 import type { Workday } from "@/components/schedule/useScheduleQuery";
 import { Column } from "@/components/ui/Flex";
@@ -15,11 +15,11 @@ interface TimelineColumnProps {
   workday: Workday;
   hourLabels: string[];
   hourHeight: number;
-  isNarrow: boolean;
+  detail: BlockDetail;
 }
 
 export const TimelineColumn = memo(function TimelineColumn(props: TimelineColumnProps) {
-  const { title, workday, hourLabels, hourHeight, isNarrow } = props;
+  const { title, workday, hourLabels, hourHeight, detail } = props;
   return (
     <Column fill style={styles.column}>
       {hourLabels.map((hourLabel, hour) => (
@@ -40,7 +40,7 @@ export const TimelineColumn = memo(function TimelineColumn(props: TimelineColumn
             key={block.job.id}
             style={[styles.block, { top, height, left: `${block.laneIndex * widthPct}%`, width: `${widthPct}%` }]}
           >
-            <JobBlock segment={block} height={height} detail={isNarrow ? "none" : "title"} />
+            <JobBlock segment={block} height={height} detail={detail} />
           </View>
         );
       })}

@@ -15,20 +15,19 @@ import { useLayout } from "@/lib/hooks/useLayout";
 import { useAccount } from "@/lib/queries/account";
 import { spacing } from "@/lib/theme/metrics";
 
-const DEFAULT_FIRST_HOUR = 8;
-const HOURS_SHOWN_BEFORE_NOW = 2;
+const DEFAULT_FIRST_MINUTE = 8 * 60;
+const MAX_MINUTES_BEFORE_NOW = 4 * 60;
 
-/** Today opens shortly before the current time, and anything else at its earliest job. */
-function getFirstVisibleHour({ kind, workdays }: TimelineBoard, today: string): number {
+/** The board opens at its earliest job. While today has work left, it skips ahead to keep the now line in view. */
+function getFirstVisibleMinute({ kind, workdays }: TimelineBoard): number {
+  const segments = workdays.flatMap((workday) => workday.segments).filter((segment) => !segment.isContinuation);
   const day = workdays[0]?.day;
-  if (kind === "day" && day?.date === today) {
-    return Math.floor(getMinuteOfDay(Date.now(), day) / 60) - HOURS_SHOWN_BEFORE_NOW;
-  }
-  const startHours = workdays
-    .flatMap(({ segments }) => segments)
-    .filter(({ isContinuation }) => !isContinuation)
-    .map(({ startMinute }) => Math.floor(startMinute / 60));
-  return startHours.length > 0 ? Math.min(...startHours) : DEFAULT_FIRST_HOUR;
+  if (!day || segments.length === 0) return DEFAULT_FIRST_MINUTE;
+
+  const firstMinute = Math.min(...segments.map(({ startMinute }) => startMinute));
+  const nowMinute = getMinuteOfDay(Date.now(), day);
+  const hasWorkLeft = kind === "day" && segments.some(({ endMinute }) => endMinute > nowMinute);
+  return hasWorkLeft ? Math.max(firstMinute, nowMinute - MAX_MINUTES_BEFORE_NOW) : firstMinute;
 }
 
 export function TimelineView({ board, selection, onSelect }: SelectionProps & { board: TimelineBoard }) {
@@ -37,6 +36,8 @@ export function TimelineView({ board, selection, onSelect }: SelectionProps & { 
   const today = getToday(useAccount().business.timeZone);
   const { hourHeight } = board.layout;
   const isWeek = board.kind === "assigneeWeek";
+  const weekDetail = hasSidebar ? "time" : "none";
+  const dayDetail = board.workdays.length === 1 ? "all" : "title";
   const hourLabels = useMemo(
     () => Array.from({ length: 24 }, (_, hour) => formatClockTime(getClockTimeAt(hour * 60)).replace(":00 ", " ")),
     [formatClockTime],
@@ -54,7 +55,7 @@ export function TimelineView({ board, selection, onSelect }: SelectionProps & { 
   return (
     <BoardFrame
       layout={board.layout}
-      initialOffsetY={Math.max(0, getFirstVisibleHour(board, today) * hourHeight - spacing.lg)}
+      initialOffsetY={Math.max(0, (getFirstVisibleMinute(board) / 60) * hourHeight - spacing.lg)}
       scrollKey={selection.date}
       headers={board.workdays.map((workday, index) => (
         <ColumnHeader
@@ -84,7 +85,7 @@ export function TimelineView({ board, selection, onSelect }: SelectionProps & { 
           workday={workday}
           hourLabels={hourLabels}
           hourHeight={hourHeight}
-          isNarrow={isWeek && !hasSidebar}
+          detail={isWeek ? weekDetail : dayDetail}
         />
       ))}
     </BoardFrame>

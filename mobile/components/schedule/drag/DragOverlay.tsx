@@ -12,7 +12,8 @@ import { clamp, findDropTarget, getColumnWidth } from "@/lib/domain/dragGeometry
 import { CONTROL_HEIGHT, FLOATING_SHADOW, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
-const MIN_CARD_WIDTH = 156;
+const MIN_LABEL_WIDTH = 156;
+const MIN_CARD_WIDTH = 96;
 const MAX_CARD_WIDTH = 240;
 
 /** The card under the finger, and the outline of where it would land. Mounted only during a drag. */
@@ -21,6 +22,7 @@ export function DragOverlay({ session, date }: { session: DragSession; date: Cal
   const { pointer, scrollX, scrollY } = useDragController();
   const { job, geometry, rootFrame } = session;
   const cardWidth = clamp(getColumnWidth(geometry), MIN_CARD_WIDTH, MAX_CARD_WIDTH);
+  const labelWidth = Math.max(cardWidth, MIN_LABEL_WIDTH);
   const cardHeight = Math.max(CONTROL_HEIGHT, (job.durationMin / 60) * (geometry.layout.hourHeight ?? 0));
   const target = useDerivedValue(() => findDropTarget(geometry, pointer.get(), { x: scrollX.get(), y: scrollY.get() }));
   useEdgeScroll(geometry);
@@ -40,7 +42,7 @@ export function DragOverlay({ session, date }: { session: DragSession; date: Cal
 
   const cardStyle = useAnimatedStyle(() => {
     const { x, y, grabOffsetY } = pointer.get();
-    const translateX = clamp(x - rootFrame.x - cardWidth / 2, 0, rootFrame.width - cardWidth);
+    const translateX = clamp(x - rootFrame.x - labelWidth / 2, 0, rootFrame.width - labelWidth);
     const translateY = Math.max(0, y - rootFrame.y - grabOffsetY - DROP_LABEL_HEIGHT);
     return { transform: [{ translateX }, { translateY }] };
   });
@@ -48,9 +50,9 @@ export function DragOverlay({ session, date }: { session: DragSession; date: Cal
   return (
     <View style={styles.overlay} testID="drag-overlay" aria-hidden>
       <Animated.View style={[styles.outline, outlineStyle]} />
-      <Animated.View style={[styles.card, { width: cardWidth }, cardStyle]}>
+      <Animated.View style={[styles.card, { width: labelWidth }, cardStyle]}>
         <DropLabel session={session} date={date} target={target} />
-        <View style={[styles.details, { height: cardHeight }]}>
+        <View style={[styles.details, { width: cardWidth, height: cardHeight }]}>
           <Text variant="caption" numberOfLines={1}>
             {job.customer.name}
           </Text>
@@ -72,9 +74,10 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.pressed,
   },
-  card: { position: "absolute", opacity: 0.94, boxShadow: FLOATING_SHADOW },
+  card: { position: "absolute" },
   details: {
-    overflow: "hidden",
+    alignSelf: "center",
+    boxShadow: FLOATING_SHADOW,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     backgroundColor: colors.infoTint,

@@ -49,6 +49,6 @@ export function DayJobRow({ job, previousStart, onLongPress }: DayJobRowProps) {
 }
 
 const styles = StyleSheet.create({
-  times: { minWidth: 74, alignSelf: "flex-start" },
+  times: { minWidth: 80, alignSelf: "flex-start" },
   badge: { paddingTop: spacing.xs },
 });

@@ -7,6 +7,7 @@ import type { Workday } from "@/components/schedule/useScheduleQuery";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
+import { Text } from "@/components/ui/Text";
 import { invalidateAllQueries } from "@/lib/api/queryClient";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
@@ -34,6 +35,7 @@ export function DayList({ workdays, selection }: { workdays: Workday[]; selectio
   return (
     <QueryList
       query={{ data: jobs, error: null, isPaused: false, refetch: invalidateAllQueries }}
+      header={canDispatch && jobs.length > 1 && <Text variant="secondary">{t("schedule.reorder.chooseAssignee")}</Text>}
       getSectionTitle={getSectionTitle}
       renderRow={(job) => <DayJobRow job={job} />}
       emptyState={

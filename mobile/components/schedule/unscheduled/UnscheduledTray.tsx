@@ -4,15 +4,15 @@ import { useDragController } from "@/components/schedule/drag/DragContext";
 import { UnscheduledList, type UnscheduledProps } from "@/components/schedule/unscheduled/UnscheduledList";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
-import { useDisclosure } from "@/lib/hooks/useDisclosure";
+import type { Disclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
 import { createStyles } from "@/lib/theme/theme";
 
 /** Renders nothing while every job has a time. */
-export function UnscheduledTray({ query }: UnscheduledProps) {
+export function UnscheduledTray({ query, disclosure }: UnscheduledProps & { disclosure: Disclosure }) {
   const styles = useStyles();
   const { isEnabled, unscheduledRef } = useDragController();
-  const { isOpen, open, close } = useDisclosure();
+  const { isOpen, open, close } = disclosure;
   const count = query.data?.length ?? 0;
   if (count === 0) return null;
 
