@@ -37,12 +37,18 @@ test("joining a team", async ({ app, page, owner }) => {
   await page.goto("/join?code=AAAA-AAAA-AAAA");
   await expect(app.findText(/has been used/)).toBeVisible();
   await captureScreen(page, "join/invalid-link");
+  await app.tap("Cancel");
+  await expect(app.findControl("Sign in")).toBeVisible();
+  await captureScreen(page, "join/offer-at-sign-in");
   await page.goto(joinPath);
   await expect(app.findControl("Join the team")).toBeVisible();
   await captureScreen(page, "join/new-account");
   await app.open(await TestUser.signUp(SERVER_URL), joinPath);
   await expect(app.findControl("Join the team")).toBeVisible();
   await captureScreen(page, "join/signed-in");
+  await app.tap("Cancel");
+  await expect(app.findControl("Join a team")).toBeVisible();
+  await captureScreen(page, "join/offer-at-setup");
   await app.open(await signInDemoUser("marcus"), joinPath);
   await expect(app.findControl("Sign out")).toBeVisible();
   await captureScreen(page, "join/already-member");

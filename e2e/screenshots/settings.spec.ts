@@ -41,7 +41,7 @@ test("staff", async ({ app, page, owner }) => {
 
   await app.open(owner, "/settings/staff");
   await expect(app.findText("Working with others?")).toBeVisible();
-  await captureScreen(page, "staff/solo");
+  await captureScreen(page, "staff/single-member");
   await app.tap("Invite someone");
   await captureScreen(page, "staff/invite");
 });

@@ -14,8 +14,8 @@ describe("notification rules", () => {
     await renderApp({ user: owner, path: "/settings/messages/invoice_follow_up" });
 
     await tap(/E-mail the customer/, "switch");
-    await tap(/3 days after/);
-    await tap(/7 days after/, "radio");
+    await tap(/3 days past due/);
+    await tap(/7 days past due/, "radio");
 
     const expected = { event: "invoice_follow_up", channel: "email", enabled: true, leadMinutes: 7 * 24 * 60 };
     await waitFor(async () =>
@@ -30,6 +30,15 @@ describe("notification rules", () => {
     await tap("business");
 
     expect(await screen.findByText("Regards, Example Plumbing")).toBeOnTheScreen();
+  });
+
+  test("Reset restores the default template", async () => {
+    await openReminderTemplate();
+    await fillField("Text", "See you soon");
+
+    await tap("Reset");
+
+    await waitFor(() => expect(screen.getByLabelText("Text")).toHaveDisplayValue(/^Hi \{customer\}, a reminder/));
   });
 
   test("an unknown placeholder is refused by name", async () => {

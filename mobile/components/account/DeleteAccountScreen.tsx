@@ -49,8 +49,8 @@ function DeletionEffects() {
       <RowGroup>
         <SettingsRow
           icon="trash-outline"
-          title={t("account.delete.goesTitle")}
-          subtitle={t("account.delete.goesText")}
+          title={t("account.delete.deletedTitle")}
+          subtitle={t("account.delete.deletedText")}
           isDestructive
         />
         <SettingsRow
@@ -60,8 +60,8 @@ function DeletionEffects() {
         />
         <SettingsRow
           icon="archive-outline"
-          title={t("account.delete.staysTitle", { business: business.name })}
-          subtitle={t("account.delete.staysText")}
+          title={t("account.delete.retainedTitle", { business: business.name })}
+          subtitle={t("account.delete.retainedText")}
         />
       </RowGroup>
     </ScrollContent>

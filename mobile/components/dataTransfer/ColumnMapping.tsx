@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import type { ImportColumn, ImportField } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
+import { joinDetails } from "@/lib/i18n/formatters";
 
 interface ColumnRowProps {
   column: ImportColumn;
@@ -31,7 +32,7 @@ function ColumnRow({ column: { header, field, samples }, index, availableFields,
         onPress={sheet.open}
       >
         <Text variant="secondary" numberOfLines={1}>
-          {samples.join(", ") || t("dataTransfer.import.emptyColumn")}
+          {joinDetails(...samples) || t("dataTransfer.import.emptyColumn")}
         </Text>
       </ListRow>
       {sheet.isOpen && (

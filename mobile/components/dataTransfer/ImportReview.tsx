@@ -26,17 +26,16 @@ export function ImportReview({ run: { request, result }, flow }: { run: ImportRu
   const [missingField] = result.missingFields;
   const asksForSeparator =
     decimalSeparator !== undefined || result.rows.some(({ cause }) => cause === "ambiguous_price");
+  const submitLabel = missingField
+    ? t("dataTransfer.import.title")
+    : t(`dataTransfer.import.${kind}.submit`, { count: result.addedCount });
   useDiscardGuard(columnMapping !== undefined);
 
   const footer = (
     <ActionBar>
       <Button
         fill
-        label={
-          flow.isRevising
-            ? t("dataTransfer.import.reading")
-            : t(`dataTransfer.import.${kind}.submit`, { count: result.addedCount })
-        }
+        label={flow.isRevising ? t("dataTransfer.import.reading") : submitLabel}
         variant="primary"
         disabled={flow.isRevising || missingField !== undefined || result.addedCount === 0}
         needsConnection
@@ -80,7 +79,7 @@ export function ImportReview({ run: { request, result }, flow }: { run: ImportRu
           disabled={flow.isRevising}
           onChange={(fields) => flow.reviseRequest({ ...request, columnMapping: fields })}
         />
-        <RowReports result={result} />
+        {!missingField && <RowReports result={result} />}
       </ScrollContent>
     </Screen>
   );

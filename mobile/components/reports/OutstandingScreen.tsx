@@ -1,40 +1,49 @@
 import { router } from "expo-router";
-import { useState } from "react";
 
 import { InvoiceRow } from "@/components/billing/BillingRows";
-import { ChoiceGroup } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryBoundary } from "@/components/ui/QueryBoundary";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
-import type { InvoiceAge } from "@/lib/api/schema.generated";
+import { SummaryPanel } from "@/components/ui/SummaryPanel";
+import type { ReportSummary } from "@/lib/api/schema.generated";
+import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
-import { useOutstandingInvoicesQuery } from "@/lib/queries/reports";
+import { DEFAULT_PERIOD, useOutstandingInvoicesQuery, useReportQuery } from "@/lib/queries/reports";
 
-const AGES: InvoiceAge[] = ["not_due", "days_1_to_30", "days_31_to_60", "days_61_to_90", "over_90_days"];
-const AGE_CHOICES = [
-  { value: undefined, label: t("common.all") },
-  ...AGES.map((value) => ({ value, label: t(`reports.ages.${value}`) })),
-];
+function OutstandingInvoices({ report, age }: { report: ReportSummary; age?: string }) {
+  const { formatMoney } = useFormatters();
+  const group = report.outstandingByAge.find((candidate) => candidate.age === age);
+  const invoicesQuery = useOutstandingInvoicesQuery(group?.age);
+  return (
+    <QueryList
+      query={invoicesQuery}
+      header={
+        <SummaryPanel
+          label={group ? t(`reports.ages.${group.age}`) : t("reports.outstanding.total")}
+          amount={formatMoney(group?.balanceMinor ?? report.outstandingMinor)}
+        />
+      }
+      emptyState={
+        <EmptyState
+          icon="checkmark-done-outline"
+          tone="success"
+          title={t("reports.outstanding.emptyTitle")}
+          message={t("reports.outstanding.emptyMessage")}
+        />
+      }
+      renderRow={(invoice) => <InvoiceRow invoice={invoice} onPress={() => router.push(`/invoices/${invoice.id}`)} />}
+    />
+  );
+}
 
-/** An unknown `initialAge` lists every age. */
-export function OutstandingScreen({ initialAge }: { initialAge?: string }) {
-  const [age, setAge] = useState(AGES.find((value) => value === initialAge));
-  const invoicesQuery = useOutstandingInvoicesQuery(age);
+/** The open invoices of one `age` group, or all of them if `age` names none. */
+export function OutstandingScreen({ age }: { age?: string }) {
+  // Outstanding balances are as of now, so any period's report has them.
+  const reportQuery = useReportQuery(DEFAULT_PERIOD);
   return (
     <Screen title={t("reports.outstanding.title")}>
-      <QueryList
-        query={invoicesQuery}
-        header={<ChoiceGroup layout="wrap" choices={AGE_CHOICES} value={age} onChange={setAge} />}
-        emptyState={
-          <EmptyState
-            icon="checkmark-done-outline"
-            tone="success"
-            title={t("reports.outstanding.emptyTitle")}
-            message={t("reports.outstanding.emptyMessage")}
-          />
-        }
-        renderRow={(invoice) => <InvoiceRow invoice={invoice} onPress={() => router.push(`/invoices/${invoice.id}`)} />}
-      />
+      <QueryBoundary query={reportQuery}>{(report) => <OutstandingInvoices report={report} age={age} />}</QueryBoundary>
     </Screen>
   );
 }

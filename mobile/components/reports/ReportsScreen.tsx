@@ -20,7 +20,7 @@ import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { shareReport } from "@/lib/queries/exports";
-import { type ReportPeriod, useReportQuery } from "@/lib/queries/reports";
+import { DEFAULT_PERIOD, type ReportPeriod, useReportQuery } from "@/lib/queries/reports";
 import { createStyles } from "@/lib/theme/theme";
 
 function ComputerLinkRow() {
@@ -58,7 +58,7 @@ export function ReportsScreen() {
   const styles = useStyles();
   const { hasSidebar, hasDetailPane: hasTwoColumns } = useLayout();
   const [{ period, interval }, setOptions] = useState<{ period: ReportPeriod; interval?: ReportInterval }>({
-    period: { preset: "last_5_weeks" },
+    period: DEFAULT_PERIOD,
   });
   const reportQuery = useReportQuery(period, interval);
   const { isPlaceholderData, isPaused } = reportQuery;

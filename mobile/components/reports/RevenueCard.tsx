@@ -29,7 +29,8 @@ function SelectableChart({ report: { revenueBuckets: buckets, interval } }: { re
   const { formatMoney } = useFormatters();
   const formatRange = useDateRangeFormatter();
   const lastIndex = buckets.length - 1;
-  const [selectedIndex, setSelectedIndex] = useState(lastIndex);
+  const lastNonzeroIndex = buckets.map(({ revenueMinor }) => revenueMinor !== 0).lastIndexOf(true);
+  const [selectedIndex, setSelectedIndex] = useState(lastNonzeroIndex === -1 ? lastIndex : lastNonzeroIndex);
   const bucket = buckets[selectedIndex];
 
   return (

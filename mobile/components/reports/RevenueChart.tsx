@@ -3,7 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { useEffect, useRef, useState } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
-import { useDateRangeFormatter } from "@/components/reports/useDateRangeFormatter";
+import { formatMonthAndDay, useDateRangeFormatter } from "@/components/reports/useDateRangeFormatter";
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
 import type { ReportInterval, RevenueBucket } from "@/lib/api/schema.generated";
@@ -18,11 +18,12 @@ import { createStyles } from "@/lib/theme/theme";
 const PLOT_HEIGHT = 140;
 const MIN_COLUMN_WIDTH = 6;
 const MIN_LABEL_WIDTH = 42;
+const MIN_SPANNING_LABEL_WIDTH = 52;
 const LABEL_HEIGHT = 16;
 
 function formatBucketLabel({ fromDate }: RevenueBucket, interval: ReportInterval): string {
-  const dayPattern = getPhoneLocale().country === "US" ? "MMM d" : "d MMM";
-  return format(parseISO(fromDate), { day: dayPattern, week: dayPattern, month: "MMM", year: "yyyy" }[interval]);
+  if (interval === "day" || interval === "week") return formatMonthAndDay(fromDate);
+  return format(parseISO(fromDate), interval === "month" ? "MMM" : "yyyy");
 }
 
 interface BucketColumnProps {
@@ -77,9 +78,9 @@ export function RevenueChart({ buckets, interval, selectedIndex, onSelect }: Rev
   const axis = buildAxis(amountsMinor, business.currencyExponent);
   const tickLabels = listTickLabels(axis, getPhoneLocale().languageTag, business);
   const columnWidth = Math.max(viewportWidth / buckets.length, MIN_COLUMN_WIDTH);
-  const columnsPerLabel = Math.ceil(MIN_LABEL_WIDTH / columnWidth);
+  const columnsPerLabel = columnWidth >= MIN_LABEL_WIDTH ? 1 : Math.ceil(MIN_SPANNING_LABEL_WIDTH / columnWidth);
   const labeledBuckets = buckets.filter(
-    (_, index) => index % columnsPerLabel === 0 && index + columnsPerLabel <= buckets.length,
+    (_, index) => index % columnsPerLabel === 0 && (buckets.length - index) * columnWidth >= MIN_LABEL_WIDTH,
   );
 
   useEffect(() => {

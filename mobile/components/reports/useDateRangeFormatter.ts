@@ -1,9 +1,22 @@
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
+
+import type { CalendarDate } from "@/lib/domain/dates";
 import { useFormatters } from "@/lib/hooks/useFormatters";
+import { getPhoneLocale } from "@/lib/i18n/locale";
 import type { DateRange } from "@/lib/queries/reports";
 
-/** Returns a function that gives "Dec 14 – Jan 17", or one date for a single day. */
+export function formatMonthAndDay(date: CalendarDate): string {
+  return format(parseISO(date), getPhoneLocale().country === "US" ? "MMM d" : "d MMM");
+}
+
+/** Returns a function that gives "Nov 3 – Dec 6, 2026", or one date for a single day. */
 export function useDateRangeFormatter(): (range: DateRange) => string {
   const { formatDate } = useFormatters();
-  return ({ fromDate, toDate }) =>
-    fromDate === toDate ? formatDate(fromDate) : `${formatDate(fromDate)} – ${formatDate(toDate)}`;
+  return ({ fromDate, toDate }) => {
+    if (fromDate === toDate) return formatDate(fromDate);
+    const formatStart = isSameYear(parseISO(fromDate), parseISO(toDate)) ? formatMonthAndDay : formatDate;
+    return `${formatStart(fromDate)} – ${formatDate(toDate)}`;
+  };
 }

@@ -27,14 +27,14 @@ export function DeleteBusinessScreen() {
         <RowGroup>
           <SettingsRow
             icon="lock-closed-outline"
-            title={t("settings.deleteBusiness.nowTitle")}
-            subtitle={t("settings.deleteBusiness.nowText")}
+            title={t("settings.deleteBusiness.immediateTitle")}
+            subtitle={t("settings.deleteBusiness.immediateText")}
             isDestructive
           />
           <SettingsRow
             icon="trash-outline"
-            title={t("settings.deleteBusiness.laterTitle")}
-            subtitle={t("settings.deleteBusiness.laterText")}
+            title={t("settings.deleteBusiness.purgeTitle")}
+            subtitle={t("settings.deleteBusiness.purgeText")}
             isDestructive
           />
         </RowGroup>

@@ -1,8 +1,6 @@
 import { Badge } from "@/components/ui/Badge";
-import { Row } from "@/components/ui/Flex";
 import { ListRow } from "@/components/ui/ListRow";
 import { MenuSheet } from "@/components/ui/Menu";
-import { Text } from "@/components/ui/Text";
 import { IconTile } from "@/components/ui/Tile";
 import type { InvitationDetail, InvitationStatus } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
@@ -31,12 +29,13 @@ export function InvitationRow({ invitation }: { invitation: InvitationDetail }) 
 
   return (
     <>
-      <ListRow title={email} leading={<IconTile icon="mail-outline" tone="neutral" />} onPress={menu.open}>
-        <Row justify="space-between" gap="xs" wrap>
-          <Text variant="secondary">{joinDetails(t(`statuses.role.${role}`), validity)}</Text>
-          <Badge label={t(`staff.invitation.statuses.${status}`)} tone={INVITATION_TONES[status]} />
-        </Row>
-      </ListRow>
+      <ListRow
+        title={email}
+        subtitle={joinDetails(t(`statuses.role.${role}`), validity)}
+        leading={<IconTile icon="mail-outline" tone="neutral" />}
+        trailing={<Badge label={t(`staff.invitation.statuses.${status}`)} tone={INVITATION_TONES[status]} />}
+        onPress={menu.open}
+      />
       {menu.isOpen && (
         <MenuSheet
           title={email}

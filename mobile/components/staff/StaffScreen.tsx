@@ -18,7 +18,9 @@ import { useMembersQuery } from "@/lib/queries/members";
 function InvitationSection({ invitations, memberCount }: { invitations: InvitationDetail[]; memberCount: number }) {
   if (invitations.length === 0) {
     if (memberCount > 1) return null;
-    return <EmptyState icon="people-outline" title={t("staff.soloTitle")} message={t("staff.soloMessage")} />;
+    return (
+      <EmptyState icon="people-outline" title={t("staff.singleMemberTitle")} message={t("staff.singleMemberMessage")} />
+    );
   }
   return (
     <Section title={t("staff.invited", { count: invitations.length })}>

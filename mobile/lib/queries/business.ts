@@ -8,7 +8,7 @@ import type {
   PasswordConfirmationInput,
 } from "@/lib/api/schema.generated";
 import type { LocalFile } from "@/lib/device/files";
-import { signOut } from "@/lib/queries/session";
+import { signOutAndEraseLocalData } from "@/lib/queries/session";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
 export function useSetupOptionsQuery() {
@@ -47,5 +47,5 @@ export function useUpdateDocumentNumbers() {
 
 export async function deleteBusiness(body: PasswordConfirmationInput): Promise<void> {
   await api.post("/business/delete", { body });
-  await signOut();
+  await signOutAndEraseLocalData();
 }

@@ -1,6 +1,6 @@
 import { api } from "@/lib/api/client";
 import type { MemberProfileInput, PasswordChangeInput, PasswordConfirmationInput } from "@/lib/api/schema.generated";
-import { signOut } from "@/lib/queries/session";
+import { signOutAndEraseLocalData } from "@/lib/queries/session";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
 export function useUpdateProfile() {
@@ -13,5 +13,5 @@ export function changePassword(body: PasswordChangeInput): Promise<void> {
 
 export async function deleteAccount(body: PasswordConfirmationInput): Promise<void> {
   await api.post("/me/delete", { body });
-  await signOut();
+  await signOutAndEraseLocalData();
 }

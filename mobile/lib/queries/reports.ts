@@ -13,6 +13,8 @@ export interface DateRange {
 
 export type ReportPeriod = { preset: ReportPreset } | DateRange;
 
+export const DEFAULT_PERIOD: ReportPeriod = { preset: "last_5_weeks" };
+
 /** Without `interval`, the server chooses one from the length of `period`. */
 export function useReportQuery(period: ReportPeriod, interval?: ReportInterval) {
   return useQuery({

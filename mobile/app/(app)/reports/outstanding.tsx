@@ -4,5 +4,5 @@ import { OutstandingScreen } from "@/components/reports/OutstandingScreen";
 
 export default function OutstandingRoute() {
   const { age } = useLocalSearchParams<{ age?: string }>();
-  return <OutstandingScreen initialAge={age} />;
+  return <OutstandingScreen age={age} />;
 }
