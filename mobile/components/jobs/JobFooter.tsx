@@ -11,6 +11,7 @@ import { ActionBar } from "@/components/ui/Screen";
 import type { JobDetail, JobStatus } from "@/lib/api/schema.generated";
 import { canInvoiceJob, needsCheckout } from "@/lib/domain/jobBilling";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
 import { queueJobStatus } from "@/lib/queries/jobWrites";
@@ -27,6 +28,7 @@ interface JobFooterProps {
 /** The buttons for each status. The last one is the next step. */
 function useFooterActions({ job, onCheckout }: JobFooterProps): Record<JobStatus, (FooterAction | false)[]> {
   const isOnline = useIsOnline();
+  const { isCompact } = useLayout();
   const canDispatch = useHasPermission("dispatch_jobs");
   const notifyCustomer = useOnMyWay(job.id);
   const createInvoice = useInvoiceCreation(job.id);
@@ -52,7 +54,7 @@ function useFooterActions({ job, onCheckout }: JobFooterProps): Record<JobStatus
     },
     start: { label: t("jobs.start"), icon: "play-outline", onPress: () => queueJobStatus(job, "in_progress") },
     sign: {
-      label: t("jobs.signatures.capture"),
+      label: t(isCompact ? "jobs.signatures.captureShort" : "jobs.signatures.capture"),
       icon: "create-outline",
       onPress: () => router.push(`/jobs/${job.id}/signature`),
     },

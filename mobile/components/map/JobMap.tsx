@@ -15,7 +15,7 @@ import { getDevice } from "@/lib/device/device";
 import { getEnclosingRegion, getPinCoordinates } from "@/lib/domain/geo";
 import { t } from "@/lib/i18n";
 
-/** Fills its parent with the map and, under it, the list of `jobs`. Without a map, the list takes all the space. */
+/** Fills its parent with the map and, under it, the list of one day's `jobs`. */
 export function JobMap({ jobs }: { jobs: JobSummary[] }) {
   const { position, requestPosition } = useCurrentPosition();
   const [selectedAddressId, setSelectedAddressId] = useState<string>();
@@ -30,6 +30,8 @@ export function JobMap({ jobs }: { jobs: JobSummary[] }) {
 
   function renderNotice() {
     if (!isMapAvailable) return <Banner tone="neutral" icon="map-outline" message={t("map.unavailable")} />;
+    if (jobs.length > 0 && stops.length === 0)
+      return <Banner tone="info" icon="map-outline" message={t("map.noPins")} />;
     if (selectedStops.length === 0) return null;
     const action = { label: t("map.showAll"), onPress: clearSelection };
     return <Banner tone="accent" icon="location-outline" message={t("map.selectedPin")} action={action} />;

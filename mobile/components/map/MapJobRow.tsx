@@ -26,8 +26,9 @@ function formatDistance(from: Coordinates, to: Coordinates): string {
 }
 
 export function MapJobRow({ job, position }: { job: Stop | JobSummary; position: Coordinates | null }) {
-  const { formatDateTime } = useFormatters();
+  const { formatTime } = useFormatters();
   const isStop = "coordinates" in job;
+  const distance = isStop && position && formatDistance(position, job.coordinates);
   const pinAction = {
     icon: "location-outline" as const,
     label: t("map.pin.set"),
@@ -37,13 +38,13 @@ export function MapJobRow({ job, position }: { job: Stop | JobSummary; position:
     <RowWithAction action={!isStop && job.address ? pinAction : null}>
       <ListRow
         title={job.customer.name}
-        subtitle={joinDetails(job.start && formatDateTime(job.start), job.address?.line ?? t("jobs.noAddress"))}
+        subtitle={job.address?.line ?? t("jobs.noAddress")}
         leading={isStop && <StopMarker text={String(job.number)} status={job.status} />}
         onPress={() => router.push(`/jobs/${job.id}`)}
       >
         <Row gap="sm" wrap style={styles.status}>
           <JobBadge status={job.status} />
-          {isStop && position && <Text variant="label">{formatDistance(position, job.coordinates)}</Text>}
+          <Text variant="label">{joinDetails(job.start && formatTime(job.start), distance)}</Text>
         </Row>
       </ListRow>
     </RowWithAction>

@@ -27,9 +27,9 @@ export function MapPanel({ markers, position, control, ...canvasProps }: MapPane
     : [];
 
   return (
-    <Column fill style={styles.panel}>
+    <Column style={styles.panel}>
       <Column fill>
-        <map.Canvas markers={[...positionMarkers, ...markers]} isDark={useIsDark()} {...canvasProps} />
+        <map.Canvas markers={[...markers, ...positionMarkers]} isDark={useIsDark()} {...canvasProps} />
         {control ? <View style={styles.control}>{control}</View> : null}
       </Column>
       {map.attributions.length > 0 && (
@@ -44,7 +44,13 @@ export function MapPanel({ markers, position, control, ...canvasProps }: MapPane
 }
 
 const useStyles = createStyles((colors) => ({
-  panel: { overflow: "hidden", backgroundColor: colors.neutralTint, borderBottomWidth: 1, borderColor: colors.divider },
+  panel: {
+    flex: 1.4,
+    overflow: "hidden",
+    backgroundColor: colors.neutralTint,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   control: { position: "absolute", top: spacing.sm, right: spacing.sm, borderWidth: 1, borderColor: colors.primary },
   attributions: { padding: spacing.xs, backgroundColor: colors.surface },
 }));

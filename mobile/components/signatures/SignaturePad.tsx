@@ -4,7 +4,14 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { SignatureDrawing } from "@/components/signatures/SignatureDrawing";
 import { Text } from "@/components/ui/Text";
-import { extendStroke, getPadScale, startStroke, type Strokes, toStrokePoint } from "@/lib/domain/signature";
+import {
+  BASELINE_RATIO,
+  extendStroke,
+  getPadViewBox,
+  startStroke,
+  type Strokes,
+  toStrokePoint,
+} from "@/lib/domain/signature";
 import { t } from "@/lib/i18n";
 import { spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
@@ -19,7 +26,6 @@ interface SignaturePadProps {
 export function SignaturePad({ strokes, hasError, onChange }: SignaturePadProps) {
   const styles = useStyles();
   const [size, setSize] = useState({ width: 1, height: 1 });
-  const scale = getPadScale(size);
 
   const panGesture = Gesture.Pan()
     .withTestId("signature-pad")
@@ -50,7 +56,7 @@ export function SignaturePad({ strokes, hasError, onChange }: SignaturePadProps)
           strokes={strokes}
           width="100%"
           height="100%"
-          viewBox={`0 0 ${size.width * scale} ${size.height * scale}`}
+          viewBox={getPadViewBox(size)}
           style={StyleSheet.absoluteFill}
         />
       </View>
@@ -63,7 +69,7 @@ const useStyles = createStyles((colors) => ({
   invalid: { borderColor: colors.danger },
   baseline: {
     position: "absolute",
-    top: "68%",
+    top: `${BASELINE_RATIO * 100}%`,
     left: spacing.xl,
     right: spacing.xl,
     paddingTop: spacing.sm,

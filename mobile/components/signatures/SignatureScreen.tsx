@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import * as z from "zod/mini";
 
 import { FieldErrorText } from "@/components/forms/FieldFrame";
@@ -16,6 +17,7 @@ import { ActionBar, Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { hasLine, type Strokes } from "@/lib/domain/signature";
 import { t } from "@/lib/i18n";
+import { textVariants } from "@/lib/theme/typography";
 
 // The server's limit. A queued signature that broke it would be refused after the signer has left.
 const MAX_NAME_LENGTH = 200;
@@ -75,7 +77,12 @@ export function SignatureScreen({ title, initialSignerName, summary, needsConnec
           name="signerName"
           kind="name"
           label={t("signatures.signerName")}
-          inputProps={{ maxLength: MAX_NAME_LENGTH, returnKeyType: "done", submitBehavior: "blurAndSubmit" }}
+          inputProps={{
+            maxLength: MAX_NAME_LENGTH,
+            selectTextOnFocus: true,
+            returnKeyType: "done",
+            submitBehavior: "blurAndSubmit",
+          }}
         />
         <Controller
           control={form.control}
@@ -87,7 +94,9 @@ export function SignatureScreen({ title, initialSignerName, summary, needsConnec
                 hasError={fieldState.invalid}
                 onChange={(updateStrokes) => field.onChange(updateStrokes(form.getValues("strokes")))}
               />
-              <FieldErrorText message={fieldState.error?.message} />
+              <View style={styles.error}>
+                <FieldErrorText message={fieldState.error?.message} />
+              </View>
             </>
           )}
         />
@@ -95,3 +104,6 @@ export function SignatureScreen({ title, initialSignerName, summary, needsConnec
     </Screen>
   );
 }
+
+// The reserved line keeps the pad from resizing when the first stroke clears the error.
+const styles = StyleSheet.create({ error: { minHeight: textVariants.label.lineHeight } });

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { JobSummary } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
-import { joinDetails } from "@/lib/i18n/formatters";
+import { t } from "@/lib/i18n";
 import { spacing } from "@/lib/theme/metrics";
 import { createStyles, useColors } from "@/lib/theme/theme";
 
@@ -26,12 +26,13 @@ export function JobCard({ job }: { job: JobSummary }) {
           <Text variant="rowAmount">{clockTime}</Text>
           <Text variant="secondary">{dayPeriod}</Text>
         </Column>
-        <Column fill gap="xs">
+        <Column fill>
           <Row justify="space-between" gap="xs" wrap>
             <Text variant="rowTitle">{job.customer.name}</Text>
             <JobBadge status={job.status} />
           </Row>
-          <Text variant="secondary">{joinDetails(job.title, job.address?.line)}</Text>
+          <Text variant="secondary">{job.title}</Text>
+          <Text variant="secondary">{job.address?.line ?? t("jobs.noAddress")}</Text>
           <PendingLabel jobId={job.id} />
         </Column>
       </Touchable>

@@ -35,7 +35,7 @@ export function JobCardActions({ job, isOnPanel }: { job: JobSummary; isOnPanel?
         <Button
           fill
           label={t("today.openJob")}
-          icon="construct-outline"
+          icon="clipboard-outline"
           variant={mainVariant}
           onPress={() => router.push(`/jobs/${id}`)}
         />

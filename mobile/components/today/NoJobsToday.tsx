@@ -2,7 +2,6 @@ import { router } from "expo-router";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Row } from "@/components/ui/Flex";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
 
@@ -15,10 +14,14 @@ export function NoJobsToday() {
       message={t(canDispatch ? "today.emptyMessage" : "today.technicianEmptyMessage")}
     >
       {canDispatch ? (
-        <Row gap="sm" wrap>
-          <Button fill label={t("customers.newJob")} onPress={() => router.push("/jobs/new")} />
-          <Button fill label={t("customers.newEstimate")} onPress={() => router.push("/estimates/new")} />
-        </Row>
+        <>
+          <Button label={t("customers.newJob")} icon="calendar-outline" onPress={() => router.push("/jobs/new")} />
+          <Button
+            label={t("customers.newEstimate")}
+            icon="document-text-outline"
+            onPress={() => router.push("/estimates/new")}
+          />
+        </>
       ) : (
         <Button label={t("today.openSchedule")} icon="calendar-outline" onPress={() => router.navigate("/schedule")} />
       )}

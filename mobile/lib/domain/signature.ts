@@ -11,16 +11,28 @@ const MAX_COORDINATE = 1000;
 const MAX_POINT_COUNT = 10_000;
 const VIEW_BOX_MARGIN = 12;
 
-/** Stroke units per screen point. Both axes share it, so a signature keeps its aspect ratio. */
-export function getPadScale({ width, height }: PadSize): number {
-  return MAX_COORDINATE / Math.max(width, height, 1);
+/** The height of the pad's signing line, as a fraction of the pad's height from its top. */
+export const BASELINE_RATIO = 0.68;
+
+/**
+ * Maps screen points to stroke units. Both axes share `scale`, so a signature keeps its aspect ratio. The offsets
+ * fix the center of the signing line, so a signature stays on it when the pad rotates.
+ */
+function getPadTransform({ width, height }: PadSize) {
+  const scale = MAX_COORDINATE / Math.max(width, height, 1);
+  return { scale, left: (MAX_COORDINATE - width * scale) / 2, top: (MAX_COORDINATE - height * scale) * BASELINE_RATIO };
+}
+
+export function getPadViewBox(padSize: PadSize): string {
+  const { scale, left, top } = getPadTransform(padSize);
+  return [left, top, padSize.width * scale, padSize.height * scale].map(Math.round).join(" ");
 }
 
 /** Converts a touch to stroke units. A touch outside the pad is clamped to its edge. */
 export function toStrokePoint({ x, y }: { x: number; y: number }, padSize: PadSize): Point {
-  const toCoordinate = (value: number, maxValue: number) =>
-    Math.round(Math.min(Math.max(value, 0), maxValue) * getPadScale(padSize));
-  return [toCoordinate(x, padSize.width), toCoordinate(y, padSize.height)];
+  const { scale, left, top } = getPadTransform(padSize);
+  const toUnits = (value: number, maxValue: number) => Math.min(Math.max(value, 0), maxValue) * scale;
+  return [Math.round(left + toUnits(x, padSize.width)), Math.round(top + toUnits(y, padSize.height))];
 }
 
 function isAtPointLimit(strokes: Strokes): boolean {

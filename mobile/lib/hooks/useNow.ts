@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-const MINUTE_MS = 60_000;
+import { MS_PER_MINUTE } from "@/lib/domain/dates";
 
 /** The current time in milliseconds. It updates as each minute starts and when the app returns to the foreground. */
 export function useNow(): number {
@@ -9,7 +9,7 @@ export function useNow(): number {
 
   useEffect(() => {
     const updateNow = () => setNow(Date.now());
-    const timer = setTimeout(updateNow, MINUTE_MS - (now % MINUTE_MS));
+    const timer = setTimeout(updateNow, MS_PER_MINUTE - (now % MS_PER_MINUTE));
     const subscription = AppState.addEventListener("change", updateNow);
     return () => {
       clearTimeout(timer);

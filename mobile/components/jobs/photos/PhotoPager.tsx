@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, type LayoutRectangle, View } from "react-native";
+import { FlatList, type NativeScrollEvent, View } from "react-native";
 
 import { PhotoImage } from "@/components/jobs/photos/PhotoImage";
 import type { PhotoDetail } from "@/lib/api/schema.generated";
@@ -14,11 +14,16 @@ interface PhotoPagerProps {
 /** Fills its parent with one photo at a time, swiped sideways. */
 export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
   const styles = useStyles();
-  const [layout, setLayout] = useState<LayoutRectangle>();
-  const { width = 0, height = 0 } = layout ?? {};
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+
+  function reportIndex({ contentOffset, layoutMeasurement }: NativeScrollEvent) {
+    // A rotation scrolls the list before `width` is updated.
+    const isResizing = Math.abs(layoutMeasurement.width - width) > 1;
+    if (!isResizing) onIndexChange(Math.max(0, Math.round(contentOffset.x / width)));
+  }
 
   return (
-    <View style={styles.pager} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+    <View style={styles.pager} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       {width > 0 && (
         <FlatList
           // Remounting keeps `index` in view after a rotation or a deletion.
@@ -32,7 +37,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps) {
           initialNumToRender={1}
           windowSize={3}
           getItemLayout={(_photos, itemIndex) => ({ length: width, offset: width * itemIndex, index: itemIndex })}
-          onScroll={(event) => onIndexChange(Math.max(0, Math.round(event.nativeEvent.contentOffset.x / width)))}
+          onScroll={(event) => reportIndex(event.nativeEvent)}
           renderItem={({ item }) => (
             <View style={{ width, height }}>
               <PhotoImage url={item.imageUrl} contentFit="contain" />

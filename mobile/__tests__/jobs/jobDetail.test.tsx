@@ -1,0 +1,137 @@
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { PermissionDeniedError } from "@/lib/device/permissions";
+
+import { createOwner, fillField, findControl, renderApp, tap } from "../support/app";
+import { createOwnJob } from "../support/jobs";
+
+async function openJob(fields = {}, arrange = async (_owner, _job) => undefined) {
+  const owner = await createOwner();
+  const job = await createOwnJob(owner, fields);
+  await arrange(owner, job);
+  const device = await renderApp({ user: owner, path: `/jobs/${job.id}` });
+  const expectSavedJob = (expected) =>
+    waitFor(async () => expect(await owner.get(`/jobs/${job.id}`)).toMatchObject(expected));
+  return { owner, device, expectSavedJob };
+}
+
+function openStartedJob() {
+  return openJob({}, (owner, job) => owner.post(`/jobs/${job.id}/status`, { status: "in_progress" }));
+}
+
+async function drawSignature() {
+  await tap("Capture signature");
+  const pad = await screen.findByLabelText("Signature pad");
+  await fireEventAsync(pad, "layout", { nativeEvent: { layout: { width: 500, height: 250 } } });
+  const touches = [10, 20, 30, 40].map((x) => ({ x, y: 50 }));
+  await act(async () => fireGestureHandler(getByGestureTestId("signature-pad"), touches));
+}
+
+test("an unscheduled job offers Schedule, Start and Create invoice", async () => {
+  await openJob({ assigneeId: null, start: null });
+
+  for (const label of ["Schedule", "Start", "Create invoice"]) expect(await findControl(label)).toBeEnabled();
+});
+
+test("Start and then Complete finish a scheduled job", async () => {
+  const { expectSavedJob } = await openJob();
+
+  await tap("Start");
+  await tap("Complete");
+
+  await expectSavedJob({ status: "completed" });
+});
+
+test("the chosen arrival time is in the text", async () => {
+  const { expectSavedJob } = await openJob();
+
+  await tap("Text an arrival time");
+  await tap("In about 20 min", "radio");
+
+  await expectSavedJob({ messages: [{ body: expect.stringContaining("20 min") }] });
+});
+
+test("typed notes are saved", async () => {
+  const { expectSavedJob } = await openJob();
+
+  await tap("Add notes");
+  await fillField("Notes", "Valve was seized.");
+  await tap("Done");
+
+  await expectSavedJob({ notes: "Valve was seized." });
+});
+
+test("an invoiced job does not offer Add item", async () => {
+  await openJob({}, (owner, job) => owner.post(`/jobs/${job.id}/invoice`));
+
+  await screen.findByText(/To change items, edit the invoice/);
+
+  expect(screen.queryByText("Add item")).toBeNull();
+});
+
+test("an item added to a recurring job can be passed on to later visits", async () => {
+  const { owner } = await openJob({ recurrence: { frequency: "weekly", occurrenceCount: 2 } }, (user) =>
+    user.post("/catalog-items", { name: "Filter", unitPriceMinor: 500, taxable: false }),
+  );
+  await tap("Add item");
+  await tap("Add Filter");
+  await tap("Save");
+
+  await tap("This and later");
+
+  await waitFor(async () =>
+    expect((await owner.get("/jobs")).items.map((job) => job.totalMinor)).toEqual([10_500, 10_500]),
+  );
+});
+
+test("a photo from the camera is added to the job", async () => {
+  const { expectSavedJob } = await openJob();
+  await tap("Add photo");
+  await tap("Take photo", "menuitem");
+  await waitFor(async () => expect(await findControl("Take photo")).toBeEnabled());
+
+  await tap("Take photo");
+
+  await expectSavedJob({ photos: [expect.anything()] });
+});
+
+test("a denied camera points to system settings", async () => {
+  const { device } = await openJob();
+  device.camera.requestPermission.mockRejectedValue(new PermissionDeniedError("camera"));
+
+  await tap("Add photo");
+  await tap("Take photo", "menuitem");
+  await tap("Open settings");
+
+  await waitFor(() => expect(device.system.openSettings).toHaveBeenCalled());
+});
+
+test("a drawn signature is saved with the signer's name", async () => {
+  const { expectSavedJob } = await openStartedJob();
+  await drawSignature();
+  await fillField("Signer name", "Pat Baker");
+
+  await tap("Save");
+
+  await expectSavedJob({ signatures: [{ signerName: "Pat Baker", strokes: [expect.arrayContaining([[20, 440]])] }] });
+});
+
+test("a cleared pad is refused with a message", async () => {
+  await openStartedJob();
+  await drawSignature();
+
+  await tap("Clear");
+  await tap("Save");
+
+  expect(await screen.findByText("Sign in the box before saving.")).toBeOnTheScreen();
+});
+
+test("leaving a drawn signature asks first", async () => {
+  await openStartedJob();
+  await drawSignature();
+
+  await tap("Back");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
