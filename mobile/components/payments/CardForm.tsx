@@ -40,6 +40,7 @@ function CardFormFrame({ url, onSubmit }: CardFormProps & { url: string }) {
       <WebContent
         title={t("payments.card.details")}
         source={{ uri: url.startsWith("/") ? toServerUrl(url) : url }}
+        isScrollable={false}
         onMessage={handleMessage}
         onLoadError={() => setHasLoadFailed(true)}
       />

@@ -3,6 +3,8 @@ import { WebView, type WebViewMessageEvent } from "react-native-webview";
 export interface WebContentProps {
   title: string;
   source: { html: string } | { uri: string };
+  /** False for a page that is shown whole, so that a drag on it scrolls its parent. */
+  isScrollable?: boolean;
   /** Receives what the page posts. Messages from any origin but that of `source.uri` are dropped. */
   onMessage?: (data: string) => void;
   onLoadError?: () => void;
@@ -14,7 +16,7 @@ function hasSameOrigin(url: string, expectedUrl: string): boolean {
 }
 
 /** Fills its parent. */
-export function NativeWebContent({ title, source, onMessage, onLoadError }: WebContentProps) {
+export function NativeWebContent({ title, source, isScrollable = true, onMessage, onLoadError }: WebContentProps) {
   function forwardMessage({ nativeEvent: { url, data } }: WebViewMessageEvent) {
     if ("uri" in source && hasSameOrigin(url, source.uri)) onMessage?.(data);
   }
@@ -24,6 +26,7 @@ export function NativeWebContent({ title, source, onMessage, onLoadError }: WebC
       accessibilityLabel={title}
       source={source}
       originWhitelist={["about:*", "http://*", "https://*"]}
+      scrollEnabled={isScrollable}
       onMessage={onMessage && forwardMessage}
       onError={onLoadError}
       onHttpError={onLoadError}
