@@ -1,10 +1,7 @@
 import { AddressRow } from "@/components/customers/AddressRow";
-import { startCall, startEmail, startText } from "@/components/customers/contactLinks";
+import { EmailRow, PhoneRow } from "@/components/customers/ContactRows";
 import { Banner } from "@/components/ui/Banner";
 import { RowGroup } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Flex";
-import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
 import { NotesSection } from "@/components/ui/NotesSection";
 import { Section } from "@/components/ui/Section";
 import { SummaryPanel } from "@/components/ui/SummaryPanel";
@@ -13,7 +10,7 @@ import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 
 export function CustomerOverview({ customer }: { customer: CustomerDetail | CustomerSummary }) {
-  const { formatMoney, formatPhone } = useFormatters();
+  const { formatMoney } = useFormatters();
   const { phone, email, addresses, notes } = customer;
 
   return (
@@ -31,42 +28,8 @@ export function CustomerOverview({ customer }: { customer: CustomerDetail | Cust
       {phone || email || addresses.length > 0 ? (
         <Section title={t("customers.contact")}>
           <RowGroup>
-            {phone ? (
-              <ListRow
-                title={formatPhone(phone)}
-                titleVariant="body"
-                trailing={
-                  <Row gap="sm">
-                    <IconButton
-                      icon="chatbubble-outline"
-                      label={t("customers.text")}
-                      variant="tinted"
-                      onPress={() => startText(phone)}
-                    />
-                    <IconButton
-                      icon="call-outline"
-                      label={t("customers.call")}
-                      variant="tinted"
-                      onPress={() => startCall(phone)}
-                    />
-                  </Row>
-                }
-              />
-            ) : null}
-            {email ? (
-              <ListRow
-                title={email}
-                titleVariant="body"
-                trailing={
-                  <IconButton
-                    icon="mail-outline"
-                    label={t("customers.sendEmail")}
-                    variant="tinted"
-                    onPress={() => startEmail(email)}
-                  />
-                }
-              />
-            ) : null}
+            {phone ? <PhoneRow phone={phone} /> : null}
+            {email ? <EmailRow email={email} /> : null}
             {addresses.map((address) => (
               <AddressRow key={address.id} address={address} />
             ))}

@@ -16,6 +16,7 @@ export function CustomerScreen({ customerId }: { customerId: string }) {
   const customerQuery = useCustomerQuery(customerId);
   const timelineQuery = useCustomerTimelineQuery(customerId);
   const canDispatch = useHasPermission("dispatch_jobs");
+  const isHistoryUnavailable = timelineQuery.isPaused && !timelineQuery.data;
 
   const footer = (
     <ActionBar>
@@ -36,7 +37,7 @@ export function CustomerScreen({ customerId }: { customerId: string }) {
       {(customer) => (
         <Screen title={customer.name} actions={<CustomerMenu customer={customer} />} footer={footer}>
           <QueryList
-            query={timelineQuery}
+            query={isHistoryUnavailable ? { ...timelineQuery, data: [] } : timelineQuery}
             header={<CustomerOverview customer={customer} />}
             getSectionTitle={() => t("customers.history")}
             renderRow={(entry) => <TimelineRow entry={entry} />}
@@ -44,8 +45,8 @@ export function CustomerScreen({ customerId }: { customerId: string }) {
               <EmptyState
                 icon="time-outline"
                 tone="neutral"
-                title={t("customers.historyEmptyTitle")}
-                message={t("customers.historyEmptyMessage")}
+                title={t(isHistoryUnavailable ? "sync.history.title" : "customers.historyEmptyTitle")}
+                message={t(isHistoryUnavailable ? "sync.history.message" : "customers.historyEmptyMessage")}
               />
             }
           />

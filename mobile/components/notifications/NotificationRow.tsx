@@ -1,13 +1,12 @@
 import { openTarget } from "@/components/notifications/openTarget";
-import { Badge } from "@/components/ui/Badge";
 import type { IconName } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { IconTile } from "@/components/ui/Tile";
 import type { NotificationDetail, NotificationKind } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
-import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
+import { joinDetails } from "@/lib/i18n/formatters";
 import { useMarkNotificationRead } from "@/lib/queries/notifications";
 import type { Tone } from "@/lib/theme/colors";
 
@@ -27,9 +26,9 @@ const TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
 
 export function NotificationRow({ notification }: { notification: NotificationDetail }) {
   const { formatTime } = useFormatters();
-  const { isCompact } = useLayout();
   const markRead = useMarkNotificationRead();
   const isUnread = notification.readAt === null;
+  const { icon, tone } = TILES[notification.kind];
 
   function openNotification() {
     // Offline the target still opens from the cache, and the notification stays unread.
@@ -42,14 +41,12 @@ export function NotificationRow({ notification }: { notification: NotificationDe
       title={notification.title}
       titleVariant={isUnread ? "rowTitle" : "body"}
       subtitle={notification.body}
-      leading={!isCompact && <IconTile {...TILES[notification.kind]} />}
-      trailing={
-        <>
-          <Text variant="secondary">{formatTime(notification.createdAt)}</Text>
-          {isUnread && <Badge label={t("notifications.unread")} tone="accent" />}
-        </>
-      }
+      leading={<IconTile icon={icon} tone={isUnread ? tone : "neutral"} />}
       onPress={openNotification}
-    />
+    >
+      <Text variant="caption" color={isUnread ? "accent" : "secondaryText"}>
+        {joinDetails(isUnread && t("notifications.unread"), formatTime(notification.createdAt))}
+      </Text>
+    </ListRow>
   );
 }

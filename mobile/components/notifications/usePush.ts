@@ -4,14 +4,13 @@ import { openTarget } from "@/components/notifications/openTarget";
 import { getDevice } from "@/lib/device/device";
 import { useIsForeground } from "@/lib/hooks/useIsForeground";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
-import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
-import { registerPushToken, usePushPermissionQuery } from "@/lib/queries/notifications";
+import { registerPushToken, requestPushPermission, usePushPermissionQuery } from "@/lib/queries/notifications";
 
 /** Asks for the permission, keeps the server's copy of the push token current, and opens tapped notifications. */
 export function usePush(): void {
   const canServerPush = useAccount().capabilities.push;
-  const { data: permission, refetch: refetchPermission } = usePushPermissionQuery();
+  const permission = usePushPermissionQuery().data;
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
 
@@ -19,12 +18,8 @@ export function usePush(): void {
 
   // Failures below are not shown: the bell lists the same notifications, and the next start or foreground retries.
   useEffect(() => {
-    if (!canServerPush) return;
-    getDevice()
-      .push.requestPermission(t("notifications.channelName"))
-      .then(() => refetchPermission())
-      .catch(() => undefined);
-  }, [canServerPush, refetchPermission]);
+    if (canServerPush) requestPushPermission().catch(() => undefined);
+  }, [canServerPush]);
 
   useEffect(() => {
     if (permission !== "granted" || !isOnline || !isForeground) return;

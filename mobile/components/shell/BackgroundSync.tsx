@@ -7,18 +7,18 @@ import { invalidateAllQueries, invalidateTables } from "@/lib/api/queryClient";
 import { useIsForeground } from "@/lib/hooks/useIsForeground";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
 import { useAccount } from "@/lib/queries/account";
-import { getAgendaQueryOptions } from "@/lib/queries/agenda";
 import { useCatalogQuery } from "@/lib/queries/catalog";
 import { useCustomerDirectoryQuery } from "@/lib/queries/customerDirectory";
+import { getJobWindowQueryOptions } from "@/lib/queries/jobWindow";
 import { useMembersQuery } from "@/lib/queries/members";
 import { useSession } from "@/lib/store/session";
 
-/** Moves the agenda's dates forward after midnight, and covers a network that blocks WebSockets. */
-const AGENDA_REFETCH_INTERVAL_MS = 15 * 60_000;
+/** Moves the job window's dates forward after midnight, and covers a network that blocks WebSockets. */
+const JOB_WINDOW_REFETCH_INTERVAL_MS = 15 * 60_000;
 
 /** Keeps what a day without signal needs in the cache, whichever screens the member opens. */
 function usePrefetch(): void {
-  useQuery({ ...getAgendaQueryOptions(useAccount()), refetchInterval: AGENDA_REFETCH_INTERVAL_MS });
+  useQuery({ ...getJobWindowQueryOptions(useAccount()), refetchInterval: JOB_WINDOW_REFETCH_INTERVAL_MS });
   useCustomerDirectoryQuery();
   useCatalogQuery();
   useMembersQuery();

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { confirmDiscardWrite } from "@/components/sync/confirmDiscardWrite";
+import { confirmDiscardUnsent } from "@/components/sync/confirmDiscardUnsent";
 import { QuotedNotes } from "@/components/sync/QuotedNotes";
 import { WriteRow } from "@/components/sync/WriteRow";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import { t } from "@/lib/i18n";
 import { describeErrorCode } from "@/lib/i18n/errors";
 import type { QueuedWrite } from "@/lib/offline/queuedWrite";
-import { useWriteQueue } from "@/lib/offline/writeQueue";
+import { removeWrite, useWriteQueue } from "@/lib/offline/writeQueue";
 import { retryWrite } from "@/lib/queries/jobWrites";
 import { showToast } from "@/lib/store/toast";
 import { spacing } from "@/lib/theme/metrics";
@@ -33,7 +33,12 @@ export function RefusedWriteCard({ write }: { write: QueuedWrite }) {
         </Text>
         {change.kind === "notes" && change.notes ? <QuotedNotes text={change.notes} /> : null}
         <Row gap="sm" align="stretch">
-          <Button fill label={t("sync.discard.action")} variant="subtle" onPress={() => confirmDiscardWrite(write)} />
+          <Button
+            fill
+            label={t("sync.discard.action")}
+            variant="subtle"
+            onPress={() => confirmDiscardUnsent(() => removeWrite(write))}
+          />
           <Button fill label={t("common.retry")} needsConnection onPress={() => retryAndReport(write)} />
         </Row>
       </Column>

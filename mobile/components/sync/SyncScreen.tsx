@@ -15,7 +15,7 @@ import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { useWriteQueue } from "@/lib/offline/writeQueue";
 import { useAccount } from "@/lib/queries/account";
-import { getAgendaQueryOptions } from "@/lib/queries/agenda";
+import { getJobWindowQueryOptions } from "@/lib/queries/jobWindow";
 import { flushJobWrites } from "@/lib/queries/jobWrites";
 
 async function syncEverything(): Promise<void> {
@@ -50,7 +50,7 @@ function SyncSummary({ lastSyncTime }: { lastSyncTime: number }) {
 }
 
 export function SyncScreen() {
-  const agendaQuery = useQuery(getAgendaQueryOptions(useAccount()));
+  const jobWindowQuery = useQuery(getJobWindowQueryOptions(useAccount()));
   const footer = (
     <ActionBar>
       <Button
@@ -66,12 +66,12 @@ export function SyncScreen() {
   return (
     <HidesSyncBannerContext value>
       <Screen title={t("sync.title")} footer={footer}>
-        <ScrollContent query={agendaQuery}>
-          <SyncSummary lastSyncTime={agendaQuery.dataUpdatedAt} />
+        <ScrollContent query={jobWindowQuery}>
+          <SyncSummary lastSyncTime={jobWindowQuery.dataUpdatedAt} />
           <RefusedWrites />
           <PendingWrites />
           <Drafts />
-          <OfflineAvailability agenda={agendaQuery.data} />
+          <OfflineAvailability jobWindow={jobWindowQuery.data} />
         </ScrollContent>
       </Screen>
     </HidesSyncBannerContext>

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 
-import { confirmDiscardWrite } from "@/components/sync/confirmDiscardWrite";
+import { confirmDiscardUnsent } from "@/components/sync/confirmDiscardUnsent";
 import { describeChange, WriteRow } from "@/components/sync/WriteRow";
 import { RowGroup } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow, ValueRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
@@ -10,11 +12,23 @@ import { IconTile } from "@/components/ui/Tile";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
-import type { Agenda } from "@/lib/offline/agenda";
-import { type Draft, useDrafts } from "@/lib/offline/drafts";
-import { useWriteQueue } from "@/lib/offline/writeQueue";
+import { deleteDraft, type Draft, useDrafts } from "@/lib/offline/drafts";
+import type { JobWindow } from "@/lib/offline/jobWindow";
+import { removeWrite, useWriteQueue } from "@/lib/offline/writeQueue";
 import { useCatalogQuery } from "@/lib/queries/catalog";
 import { useCustomerDirectoryQuery } from "@/lib/queries/customerDirectory";
+import { spacing } from "@/lib/theme/metrics";
+
+function DiscardButton({ description, onDiscard }: { description: string; onDiscard: () => Promise<void> }) {
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t("sync.discard.label", { change: description })}
+      variant="plain"
+      onPress={() => confirmDiscardUnsent(onDiscard)}
+    />
+  );
+}
 
 export function PendingWrites() {
   const { pendingWrites } = useWriteQueue();
@@ -26,14 +40,7 @@ export function PendingWrites() {
           <WriteRow
             key={write.id}
             write={write}
-            trailing={
-              <IconButton
-                icon="trash-outline"
-                label={t("sync.discard.label", { change: describeChange(write.change) })}
-                variant="plain"
-                onPress={() => confirmDiscardWrite(write)}
-              />
-            }
+            trailing={<DiscardButton description={describeChange(write.change)} onDiscard={() => removeWrite(write)} />}
           />
         ))}
       </RowGroup>
@@ -54,14 +61,17 @@ export function Drafts() {
     <Section title={t("sync.drafts.title")}>
       <RowGroup>
         {drafts.map((draft) => (
-          <ListRow
-            key={draft.id}
-            title={t(`sync.drafts.${draft.kind}`)}
-            subtitle={joinDetails(draft.customer?.name, formatDateTime(draft.updatedAt))}
-            leading={<IconTile icon="receipt-outline" tone="neutral" />}
-            hasChevron
-            onPress={() => router.push(getEditorPath(draft))}
-          />
+          <Row key={draft.id} style={styles.draftRow}>
+            <Column fill>
+              <ListRow
+                title={t(`sync.drafts.${draft.kind}`)}
+                subtitle={joinDetails(draft.customer?.name, formatDateTime(draft.updatedAt))}
+                leading={<IconTile icon="receipt-outline" tone="neutral" />}
+                onPress={() => router.push(getEditorPath(draft))}
+              />
+            </Column>
+            <DiscardButton description={t(`sync.drafts.${draft.kind}`)} onDiscard={() => deleteDraft(draft.id)} />
+          </Row>
         ))}
       </RowGroup>
     </Section>
@@ -72,19 +82,22 @@ function formatCount(items: unknown[] | undefined): string {
   return items ? items.length.toLocaleString() : t("sync.available.missing");
 }
 
-export function OfflineAvailability({ agenda }: { agenda: Agenda | undefined }) {
+export function OfflineAvailability({ jobWindow }: { jobWindow: JobWindow | undefined }) {
   const { formatDate } = useFormatters();
   const customers = useCustomerDirectoryQuery().data;
   const catalogItems = useCatalogQuery().data;
   const dates =
-    agenda && t("sync.available.dates", { fromDate: formatDate(agenda.fromDate), toDate: formatDate(agenda.toDate) });
+    jobWindow &&
+    t("sync.available.dates", { fromDate: formatDate(jobWindow.fromDate), toDate: formatDate(jobWindow.toDate) });
   return (
     <Section title={t("sync.available.title")}>
       <RowGroup>
-        <ValueRow title={t("sync.available.jobs")} subtitle={dates} value={formatCount(agenda?.jobs)} />
+        <ValueRow title={t("sync.available.jobs")} subtitle={dates} value={formatCount(jobWindow?.jobs)} />
         <ValueRow title={t("sync.available.customers")} value={formatCount(customers)} />
         <ValueRow title={t("sync.available.catalog")} value={formatCount(catalogItems)} />
       </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ draftRow: { paddingRight: spacing.lg } });

@@ -33,26 +33,24 @@ export function invalidateAllQueries(): Promise<void> {
   return queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isBulk });
 }
 
-const queriesAwaitingInvalidation = new WeakSet<Query>();
-
-/** A running fetch may predate the change, but restarting it on each one could starve a slow connection. */
-async function invalidateAfterFetch(query: Query): Promise<void> {
-  if (queriesAwaitingInvalidation.has(query)) return;
-  if (query.state.fetchStatus === "fetching") {
-    queriesAwaitingInvalidation.add(query);
-    await Promise.allSettled([query.promise]);
-    queriesAwaitingInvalidation.delete(query);
-  }
-  await queryClient.invalidateQueries(
-    { predicate: (candidate) => candidate === query, refetchType: query.meta?.isBulk ? "none" : "active" },
+function invalidateChangedQueries(queries: Set<Query>): void {
+  queries.forEach((query) => query.invalidate());
+  void queryClient.refetchQueries(
+    { type: "active", predicate: (query) => queries.has(query) && !query.meta?.isBulk },
     { cancelRefetch: false },
   );
 }
 
 /** Applies a live update. */
 export function invalidateTables(changedTables: string[]): void {
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const readsChangedTable = query.meta?.tables?.some((table) => changedTables.includes(table)) ?? true;
-    if (readsChangedTable || changedTables.includes(ALL_TABLES)) void invalidateAfterFetch(query);
+  const hasChanged = (table: string) => changedTables.includes(table) || changedTables.includes(ALL_TABLES);
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ meta }) => meta?.tables?.some(hasChanged) ?? true });
+
+  // A running fetch may predate the change. Restarting it could starve a slow connection, so another one follows it.
+  for (const query of queries.filter(({ state }) => state.fetchStatus === "fetching")) {
+    void Promise.allSettled([query.promise]).then(() => invalidateChangedQueries(new Set([query])));
   }
+  invalidateChangedQueries(new Set(queries));
 }

@@ -3,13 +3,13 @@ import type { InfiniteData } from "@tanstack/react-query";
 import type { Page } from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/queryClient";
 import type { JobDetail, JobSummary } from "@/lib/api/schema.generated";
-import type { Agenda } from "@/lib/offline/agenda";
+import type { JobWindow } from "@/lib/offline/jobWindow";
 
 type JobPages = InfiniteData<Page<JobSummary>>;
 
 /** An empty `range` or `filter` matches every query of its kind. */
 export const jobKeys = {
-  agenda: ["agenda"],
+  jobWindow: ["jobWindow"],
   all: ["jobs"],
   range: (range: object) => ["jobs", "range", range],
   list: (filter: object) => ["jobs", "list", filter],
@@ -20,11 +20,14 @@ export const jobKeys = {
 /** Puts the server's copy of a job into every query that holds it. A `job` of null removes it from them. */
 export async function replaceCachedJob(jobId: string, job: JobDetail | null): Promise<void> {
   // A fetch that started before the write would bring the old job back.
-  await Promise.all([jobKeys.all, jobKeys.agenda].map((queryKey) => queryClient.cancelQueries({ queryKey })));
+  await Promise.all([jobKeys.all, jobKeys.jobWindow].map((queryKey) => queryClient.cancelQueries({ queryKey })));
 
   const replaceIn = <T extends JobSummary>(jobs: T[]) =>
     jobs.flatMap<T | JobDetail>((cachedJob) => (cachedJob.id === jobId ? (job ?? []) : cachedJob));
-  queryClient.setQueryData<Agenda>(jobKeys.agenda, (agenda) => agenda && { ...agenda, jobs: replaceIn(agenda.jobs) });
+  queryClient.setQueryData<JobWindow>(
+    jobKeys.jobWindow,
+    (jobWindow) => jobWindow && { ...jobWindow, jobs: replaceIn(jobWindow.jobs) },
+  );
   queryClient.setQueriesData<JobSummary[]>({ queryKey: jobKeys.range({}) }, (jobs) =>
     jobs?.some(({ id }) => id === jobId) ? replaceIn(jobs) : undefined,
   );
@@ -38,12 +41,12 @@ export async function replaceCachedJob(jobId: string, job: JobDetail | null): Pr
   else queryClient.getQueryCache().find({ queryKey })?.setState({ data: undefined, status: "pending" });
 }
 
-/** Every job in the agenda, a cached range or a cached detail, once each. */
+/** Every job in the job window, a cached range or a cached detail, once each. */
 export function listCachedJobs(): JobSummary[] {
   const jobs = [
     ...queryClient.getQueriesData<JobSummary[]>({ queryKey: jobKeys.range({}) }).flatMap(([, range]) => range ?? []),
     ...queryClient.getQueriesData<JobDetail>({ queryKey: jobKeys.details }).flatMap(([, job]) => job ?? []),
-    ...(queryClient.getQueryData<Agenda>(jobKeys.agenda)?.jobs ?? []),
+    ...(queryClient.getQueryData<JobWindow>(jobKeys.jobWindow)?.jobs ?? []),
   ];
   return [...new Map(jobs.map((job) => [job.id, job])).values()];
 }

@@ -1,7 +1,7 @@
-import { closeDrafts, openDrafts } from "@/lib/offline/drafts";
+import { closeDrafts, deleteDraft, openDrafts, useDrafts } from "@/lib/offline/drafts";
 import { closePersistedCache, openPersistedCache } from "@/lib/offline/persistedCache";
 import { startReplay } from "@/lib/offline/replay";
-import { closeWriteQueue, openWriteQueue } from "@/lib/offline/writeQueue";
+import { closeWriteQueue, openWriteQueue, removeWrite, useWriteQueue } from "@/lib/offline/writeQueue";
 import { storeMemberId, useSession } from "@/lib/store/session";
 
 let openMember: { id: string; controller: AbortController; loading: Promise<void> } | undefined;
@@ -43,4 +43,13 @@ export function closeMemberData({ deletesCache = false } = {}): void {
   closeWriteQueue();
   closeDrafts();
   closePersistedCache({ deletesEntries: deletesCache });
+}
+
+/** Deletes the open member's queued writes, their photos and the drafts. */
+export async function eraseUnsentWork(): Promise<void> {
+  const { pendingWrites, refusedWrites } = useWriteQueue.getState();
+  await Promise.all([
+    ...[...pendingWrites, ...refusedWrites].map(removeWrite),
+    ...useDrafts.getState().drafts.map(({ id }) => deleteDraft(id)),
+  ]);
 }

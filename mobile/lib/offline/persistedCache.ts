@@ -10,7 +10,7 @@ const UNCHANGED_REWRITE_INTERVAL_MS = 60_000;
 /** The queries that are kept on disk, by the first element of their key. */
 const PRIORITIES_BY_RESOURCE: Record<string, number> = {
   account: CACHE_PRIORITIES.required,
-  agenda: CACHE_PRIORITIES.required,
+  jobWindow: CACHE_PRIORITIES.required,
   catalog: CACHE_PRIORITIES.prefetched,
   customerDirectory: CACHE_PRIORITIES.prefetched,
   members: CACHE_PRIORITIES.prefetched,

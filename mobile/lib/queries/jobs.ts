@@ -6,12 +6,18 @@ import { api } from "@/lib/api/client";
 import { fetchAllPages } from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/queryClient";
 import type { JobDetail, JobStatus, JobSummary } from "@/lib/api/schema.generated";
-import { type Agenda, containsRange, type DateRange, filterJobsByRange, getAgendaRange } from "@/lib/offline/agenda";
 import { jobKeys } from "@/lib/offline/jobCache";
+import {
+  type JobWindow,
+  containsRange,
+  type DateRange,
+  filterJobsByRange,
+  getJobWindowRange,
+} from "@/lib/offline/jobWindow";
 import { overlayJobDetail, overlayJobSummaries } from "@/lib/offline/overlay";
 import { useWriteQueue } from "@/lib/offline/writeQueue";
 import { useAccount, useHasPermission } from "@/lib/queries/account";
-import { getAgendaQueryOptions } from "@/lib/queries/agenda";
+import { getJobWindowQueryOptions } from "@/lib/queries/jobWindow";
 import { useMembersQuery } from "@/lib/queries/members";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
 
@@ -28,48 +34,52 @@ export interface JobFilter {
 
 // The cache holds only what the server sent. Each hook below applies the pending writes on top of it.
 
-function useAgendaRangeQuery({ fromDate, toDate }: DateRange) {
+function useJobWindowRangeQuery({ fromDate, toDate }: DateRange) {
   const account = useAccount();
   const { timeZone } = account.business;
   const { pendingWrites } = useWriteQueue();
   const select = useCallback(
-    ({ jobs }: Agenda) => overlayJobSummaries(filterJobsByRange(jobs, { fromDate, toDate }, timeZone), pendingWrites),
+    ({ jobs }: JobWindow) =>
+      overlayJobSummaries(filterJobsByRange(jobs, { fromDate, toDate }, timeZone), pendingWrites),
     [fromDate, toDate, timeZone, pendingWrites],
   );
-  return useQuery({ ...getAgendaQueryOptions(account), select });
+  return useQuery({ ...getJobWindowQueryOptions(account), select });
 }
 
-function useIsInAgenda(range: DateRange): boolean {
+function useIsInJobWindow(range: DateRange): boolean {
   const account = useAccount();
-  const { data } = useQuery({ ...getAgendaQueryOptions(account), select: (agenda) => containsRange(agenda, range) });
-  return data ?? containsRange(getAgendaRange(account.business.timeZone), range);
+  const { data } = useQuery({
+    ...getJobWindowQueryOptions(account),
+    select: (jobWindow) => containsRange(jobWindow, range),
+  });
+  return data ?? containsRange(getJobWindowRange(account.business.timeZone), range);
 }
 
 /**
  * Every job that touches the range's days, in start order, cancelled ones included. The member's own jobs come
- * from the agenda where it covers the range, with no request of their own.
+ * from the job window where it covers the range, with no request of their own.
  */
 export function useJobRangeQuery(range: JobRange) {
   const { member } = useAccount();
   const { pendingWrites } = useWriteQueue();
   const canViewAllWork = useHasPermission("view_all_work");
   const isOnlyMember = useMembersQuery().data?.length === 1;
-  const isInAgenda = useIsInAgenda(range);
-  const usesAgenda = isInAgenda && (range.assigneeId ? range.assigneeId === member.id : !canViewAllWork);
+  const isInJobWindow = useIsInJobWindow(range);
+  const usesJobWindow = isInJobWindow && (range.assigneeId ? range.assigneeId === member.id : !canViewAllWork);
 
-  const agendaQuery = useAgendaRangeQuery(range);
+  const jobWindowQuery = useJobWindowRangeQuery(range);
   const serverQuery = useQuery({
     queryKey: jobKeys.range(range),
     queryFn: () => fetchAllPages((page) => api.get("/jobs", { query: { ...page, ...range, includeOvernight: true } })),
     select: useCallback((jobs: JobSummary[]) => overlayJobSummaries(jobs, pendingWrites), [pendingWrites]),
-    enabled: !usesAgenda,
+    enabled: !usesJobWindow,
     subscribed: useIsFocused(),
   });
 
-  // In a one-person business, the agenda lacks only unassigned jobs, so it can stand in offline.
-  const fallsBackToAgenda =
-    isInAgenda && isOnlyMember && !range.assigneeId && serverQuery.isPaused && !serverQuery.data;
-  return usesAgenda || fallsBackToAgenda ? agendaQuery : serverQuery;
+  // In a one-person business, the job window lacks only unassigned jobs, so it can stand in offline.
+  const fallsBackToJobWindow =
+    isInJobWindow && isOnlyMember && !range.assigneeId && serverQuery.isPaused && !serverQuery.data;
+  return usesJobWindow || fallsBackToJobWindow ? jobWindowQuery : serverQuery;
 }
 
 export function useJobListQuery(filter: JobFilter) {
@@ -84,7 +94,7 @@ export function useJobQuery(id: string) {
   return useQuery({
     queryKey: jobKeys.detail({ id }),
     queryFn: () => api.get("/jobs/{id}", { id }),
-    initialData: () => queryClient.getQueryData<Agenda>(jobKeys.agenda)?.jobs.find((job) => job.id === id),
+    initialData: () => queryClient.getQueryData<JobWindow>(jobKeys.jobWindow)?.jobs.find((job) => job.id === id),
     initialDataUpdatedAt: 0,
     select: useCallback((job: JobDetail) => overlayJobDetail(job, pendingWrites), [pendingWrites]),
   });

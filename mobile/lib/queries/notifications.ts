@@ -1,11 +1,14 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/lib/api/client";
+import { queryClient } from "@/lib/api/queryClient";
 import { getDevice } from "@/lib/device/device";
+import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
 
+const PUSH_PERMISSION_KEY = ["pushPermission"];
 const tables = ["notifications"];
 
 export function useNotificationsQuery() {
@@ -32,7 +35,7 @@ export function useMarkAllNotificationsRead() {
 /** Stays idle if the server cannot send push notifications. */
 export function usePushPermissionQuery() {
   return useQuery({
-    queryKey: ["pushPermission"],
+    queryKey: PUSH_PERMISSION_KEY,
     queryFn: () => getDevice().push.getPermission(),
     enabled: useAccount().capabilities.push,
     networkMode: "always",
@@ -40,6 +43,12 @@ export function usePushPermissionQuery() {
     refetchOnWindowFocus: "always",
     meta: { tables: [] },
   });
+}
+
+export async function requestPushPermission(): Promise<void> {
+  await getDevice().push.requestPermission(t("notifications.channelName"));
+  // Unlike a refetch, a reset also discards a first read that started before the answer.
+  await queryClient.resetQueries({ queryKey: PUSH_PERMISSION_KEY });
 }
 
 export async function registerPushToken(pushToken: string): Promise<void> {

@@ -5,7 +5,7 @@ import { api } from "@/lib/api/client";
 import { checkReachability, monitorConnectivity } from "@/lib/api/connectivity";
 import { queryClient } from "@/lib/api/queryClient";
 import type { SessionToken, SignInInput, SignUpInput } from "@/lib/api/schema.generated";
-import { closeMemberData, openMemberData } from "@/lib/offline/memberData";
+import { closeMemberData, eraseUnsentWork, openMemberData } from "@/lib/offline/memberData";
 import { clearToken, readMemberId, restoreToken, storeToken } from "@/lib/store/session";
 
 /** Follows the network and the app's foreground state. The returned function stops that and all background work. */
@@ -47,6 +47,11 @@ export async function signOut(): Promise<void> {
   api.post("/auth/sign-out").catch(() => undefined);
   await clearToken({ hasExpired: false });
   queryClient.clear();
+}
+
+/** For a member who can never sign in again, and so can never send their work. */
+export async function signOutAndEraseLocalData(): Promise<void> {
+  await eraseUnsentWork().finally(signOut);
 }
 
 export function requestPasswordReset(email: string): Promise<void> {

@@ -11,11 +11,11 @@ export interface DateRange {
 }
 
 /** The member's own jobs around the day of the last sync, with their details. */
-export interface Agenda extends DateRange {
+export interface JobWindow extends DateRange {
   jobs: JobDetail[];
 }
 
-export function getAgendaRange(timeZone: string): DateRange {
+export function getJobWindowRange(timeZone: string): DateRange {
   const today = getToday(timeZone);
   return { fromDate: addCalendarDays(today, -PAST_DAY_COUNT), toDate: addCalendarDays(today, FUTURE_DAY_COUNT) };
 }
