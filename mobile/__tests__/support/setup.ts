@@ -1,3 +1,5 @@
+import { Agent } from "node:http";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanupAsync, configure } from "@testing-library/react-native";
 import axios from "axios";
@@ -8,6 +10,8 @@ import { setPhoneLocale } from "./phoneLocale";
 
 axios.defaults.adapter = "http";
 axios.defaults.proxy = false;
+// A long render can outlast the server's keep-alive timeout, and the next request would reuse a closed socket.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
