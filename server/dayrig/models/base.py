@@ -4,10 +4,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, ForeignKeyConstraint, MetaData, Numeric, Text
+from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, ForeignKeyConstraint, Index, MetaData, Numeric, Text
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from dayrig.domain.clock import get_utc_now
+
+SEARCH_PENDING_LIST_KB = 128
 
 MinorUnits = Annotated[int, mapped_column(BigInteger)]
 
@@ -52,3 +54,16 @@ class BusinessRecord(Record):
 def build_scoped_foreign_key(column: str, table: str, ondelete: str | None = None) -> ForeignKeyConstraint:
     """Constrain `column` to a row of `table` that has the same `business_id`."""
     return ForeignKeyConstraint([column, "business_id"], [f"{table}.id", f"{table}.business_id"], ondelete=ondelete)
+
+
+def build_search_index() -> Index:
+    """Index the substrings of `search_text` within each business."""
+    return Index(
+        None,
+        "business_id",
+        "search_text",
+        postgresql_using="gin",
+        # Every search reads the whole list of unmerged entries, which by default grows to 4 MB.
+        postgresql_with={"gin_pending_list_limit": SEARCH_PENDING_LIST_KB},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )

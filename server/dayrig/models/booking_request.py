@@ -16,6 +16,8 @@ class BookingRequest(BusinessRecord):
         build_scoped_foreign_key("job_id", "jobs", ondelete="SET NULL (job_id)"),
         Index(None, "business_id", "created_at", "id"),
         Index(None, "business_id", "status", "created_at", "id"),
+        Index(None, "business_id", "phone"),
+        Index(None, "business_id", "email"),
     )
 
     name: Mapped[str]

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from dayrig.models.base import BusinessRecord, build_scoped_foreign_key
+from dayrig.models.base import BusinessRecord, build_scoped_foreign_key, build_search_index
 
 
 class Address(BusinessRecord):
@@ -28,9 +28,7 @@ class Customer(BusinessRecord):
         Index(None, "business_id", "sort_name", "id"),
         Index(None, "business_id", "phone"),
         Index(None, "business_id", "email"),
-        Index(
-            None, "business_id", "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}
-        ),
+        build_search_index(),
     )
 
     name: Mapped[str]

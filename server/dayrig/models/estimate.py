@@ -22,7 +22,8 @@ class Estimate(PricedRecord):
         build_scoped_foreign_key("address_id", "addresses"),
         build_scoped_foreign_key("author_id", "members"),
         Index(None, "business_id", "status", "number"),
-        Index(None, "business_id", "sent_at"),
+        Index(None, "business_id", "status", "valid_until"),
+        Index(None, "business_id", "sent_at", postgresql_include=["revision", "status"]),
     )
 
     number: Mapped[int]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dayrig.domain.invoice_status import (
@@ -35,8 +35,8 @@ class Invoice(PricedRecord):
         build_scoped_foreign_key("address_id", "addresses"),
         CheckConstraint("paid_minor >= 0", name="paid_minor"),
         Index(None, "business_id", "status", "number", postgresql_include=["due_date", "total_minor", "paid_minor"]),
-        Index(None, "business_id", "issued_at"),
-        Index("ix_invoices_sync_failed", "business_id", "number", postgresql_where=text("sync_status = 'failed'")),
+        Index(None, "business_id", "issued_at", postgresql_include=["status", "total_minor", "tax_minor"]),
+        Index(None, "business_id", "sync_status"),
     )
 
     number: Mapped[int]

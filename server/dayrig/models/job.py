@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from dayrig.domain.job_status import JobStatus
 from dayrig.domain.search import normalize_search_text
-from dayrig.models.base import build_scoped_foreign_key
+from dayrig.models.base import build_scoped_foreign_key, build_search_index
 from dayrig.models.invoice import Invoice
 from dayrig.models.member import Member
 from dayrig.models.message import MessageLog
@@ -34,8 +34,12 @@ class Job(PricedRecord):
         Index(None, "business_id", "start", "id"),
         Index(None, "business_id", "created_at", "id"),
         Index(None, "business_id", "status", "created_at", "id"),
-        Index(None, "business_id", "completed_at"),
+        Index(None, "business_id", "completed_at", postgresql_include=["assignee_id"]),
+        Index("ix_jobs_without_invoice", "business_id", "status", postgresql_where=text("invoice_id IS NULL")),
+        build_search_index(),
         Index(None, "assignee_id", "start"),
+        Index(None, "assignee_id", "status"),
+        Index(None, "assignee_id", "created_at", "id"),
         Index(None, "status", "start"),
         Index(None, "recurrence_id", "occurrence_date", postgresql_where=text("recurrence_id IS NOT NULL")),
     )

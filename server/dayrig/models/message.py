@@ -119,7 +119,7 @@ class Notification(BusinessRecord):
     title: Mapped[str]
     body: Mapped[str]
     target_type: Mapped[TargetType]
-    target_id: Mapped[UUID]
+    target_id: Mapped[UUID] = mapped_column(index=True)
     customer_id: Mapped[UUID | None] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
 

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import ARRAY, Select, Text, any_, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from dayrig.models.catalog_item import CatalogItem
@@ -10,6 +10,19 @@ from dayrig.schemas.base import Page, PageQuery
 from dayrig.schemas.catalog import CatalogItemDetail, CatalogItemInput
 from dayrig.services.pagination import fetch_page
 from dayrig.services.records import lock_record
+
+# `use_count` only ranks suggestions, so a row that another transaction holds is skipped, not awaited.
+USED_ITEM_IDS = (
+    select(CatalogItem.id)
+    .where(
+        CatalogItem.business_id == bindparam("item_business_id"),
+        CatalogItem.name == any_(bindparam("names", type_=ARRAY(Text))),
+    )
+    .with_for_update(skip_locked=True)
+)
+RECORD_USE_STATEMENT = (
+    update(CatalogItem).where(CatalogItem.id.in_(USED_ITEM_IDS)).values(use_count=CatalogItem.use_count + 1)
+)
 
 
 def select_catalog(member: Member) -> Select[CatalogItem]:
@@ -46,12 +59,4 @@ def delete_catalog_item(session: Session, member: Member, item_id: UUID) -> None
 
 
 def record_catalog_use(session: Session, business_id: UUID, names: Collection[str]) -> None:
-    # `use_count` only ranks suggestions, so a row that another transaction holds is skipped, not awaited.
-    item_ids = (
-        select(CatalogItem.id)
-        .where(CatalogItem.business_id == business_id, CatalogItem.name.in_(names))
-        .with_for_update(skip_locked=True)
-    )
-    session.connection().execute(
-        update(CatalogItem).where(CatalogItem.id.in_(item_ids)).values(use_count=CatalogItem.use_count + 1)
-    )
+    session.connection().execute(RECORD_USE_STATEMENT, {"item_business_id": business_id, "names": list(names)})

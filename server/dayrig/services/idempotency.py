@@ -11,20 +11,24 @@ from dayrig.models.member import Member
 
 KEY_LIFETIME = timedelta(days=30)
 
+NEW_RECORD = insert(IdempotencyRecord).excluded
+# Built once, because every write runs it. An expired record is taken over.
+CLAIM_STATEMENT = (
+    insert(IdempotencyRecord)
+    .on_conflict_do_update(
+        index_elements=["member_id", "key"],
+        set_={name: NEW_RECORD[name] for name in ("request_hash", "expires_at", "status_code")},
+        where=IdempotencyRecord.expires_at <= NEW_RECORD.created_at,
+    )
+    .returning(IdempotencyRecord)
+)
+
 
 def claim_idempotency_key(session: Session, member: Member, key: str, request_hash: str) -> IdempotencyRecord:
     """Return the record of `key`. It has a `status_code` if an earlier request has already been answered."""
-    now = get_utc_now()
-    values = {"request_hash": request_hash, "expires_at": now + KEY_LIFETIME, "status_code": None}
+    values = {"business_id": member.business_id, "member_id": member.id, "key": key, "request_hash": request_hash}
     # The unique index makes a concurrent duplicate wait here until the first request commits or rolls back.
-    new_record = session.scalar(
-        insert(IdempotencyRecord)
-        .values(business_id=member.business_id, member_id=member.id, key=key, **values)
-        .on_conflict_do_update(
-            index_elements=["member_id", "key"], set_=values, where=IdempotencyRecord.expires_at <= now
-        )
-        .returning(IdempotencyRecord)
-    )
+    new_record = session.scalar(CLAIM_STATEMENT, values | {"expires_at": get_utc_now() + KEY_LIFETIME})
     if new_record is not None:
         return new_record
 

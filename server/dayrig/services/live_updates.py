@@ -4,7 +4,7 @@ import json
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import event, func, select
+from sqlalchemy import bindparam, event, func, select
 from sqlalchemy.orm import Session, UOWTransaction
 
 from dayrig.models.base import BusinessRecord
@@ -15,6 +15,7 @@ CHANGES_CHANNEL = "table_changes"
 REVOCATIONS_CHANNEL = "session_revocations"
 ALL_TABLES = "*"
 BOOKKEEPING_TABLES = {"idempotency_records", "rule_executions"}
+NOTIFY_STATEMENT = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
 
 
 def mark_changed(session: Session, business_id: UUID, table: str) -> None:
@@ -37,7 +38,7 @@ def publish_changes(session: Session) -> None:
     session.flush()
     for business_id, tables in session.info.pop("changed_tables", {}).items():
         payload = json.dumps({"business_id": str(business_id), "tables": sorted(tables)})
-        session.execute(select(func.pg_notify(CHANGES_CHANNEL, payload)))
+        session.execute(NOTIFY_STATEMENT, {"channel": CHANGES_CHANNEL, "payload": payload})
 
 
 def register_change_publisher(session_factory: SessionFactory) -> None:
@@ -47,4 +48,4 @@ def register_change_publisher(session_factory: SessionFactory) -> None:
 
 def publish_revocation(session: Session, user_id: UUID) -> None:
     """Make every open socket of `user_id` authenticate again."""
-    session.execute(select(func.pg_notify(REVOCATIONS_CHANNEL, str(user_id))))
+    session.execute(NOTIFY_STATEMENT, {"channel": REVOCATIONS_CHANNEL, "payload": str(user_id)})

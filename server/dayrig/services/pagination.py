@@ -53,7 +53,8 @@ def fetch_page(
 
     cursor_columns = [column.label(f"cursor_{index}") for index, column in enumerate(sort_columns)]
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = session.execute(statement.add_columns(*cursor_columns).order_by(*ordering).limit(query.limit + 1)).all()
+    statement = statement.add_columns(*cursor_columns).order_by(*ordering).limit(query.limit + 1)
+    rows = session.execute(statement, execution_options={"custom_plan": True}).all()
 
     next_cursor = None
     if len(rows) > query.limit:

@@ -1,7 +1,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, any_, func
 from sqlalchemy.orm import Session
 
 from dayrig.domain.errors.base import NotFoundError
@@ -16,7 +16,7 @@ def get_entity(statement: Select[RecordT]) -> type[RecordT]:
 
 
 def fetch_one(session: Session, statement: Select[RecordT]) -> RecordT:
-    record = session.scalar(statement)
+    record = session.scalars(statement).unique().first()
     if record is None:
         raise NotFoundError(resource=get_entity(statement).__name__)
     return record
@@ -35,3 +35,8 @@ def add_row_lock(statement: Select[RecordT]) -> Select[RecordT]:
 
 def lock_record(session: Session, statement: Select[RecordT], record_id: UUID) -> RecordT:
     return get_record(session, add_row_lock(statement), record_id)
+
+
+def match_any_id(column: SQLColumnExpression[UUID | None], ids: Select[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but `ids` runs first, so PostgreSQL can use an index on `column` even inside an OR."""
+    return column == any_(func.array(ids.correlate(None).scalar_subquery()))

@@ -1,8 +1,7 @@
 import re
 from collections.abc import Sequence
-from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import ColumnElement, Select, or_, select, union_all
 from sqlalchemy.orm import Session, joinedload
 
 from dayrig.domain.search import normalize_search_text
@@ -18,7 +17,7 @@ from dayrig.services.jobs.conditions import build_after_next_occurrence_conditio
 from dayrig.services.jobs.queries import SUMMARY_LOADERS
 from dayrig.services.records import get_entity
 from dayrig.services.visibility import (
-    select_visible_customers,
+    select_customers,
     select_visible_estimates,
     select_visible_invoices,
     select_visible_jobs,
@@ -26,19 +25,40 @@ from dayrig.services.visibility import (
 
 # Nine digits always fit the INTEGER column.
 DOCUMENT_NUMBER_PATTERN = re.compile(r"(?P<prefix>[a-z]*) ?(?P<number>\d{1,9})")
+TRIGRAM_LENGTH = 3
+NEWEST_JOBS_FIRST = (Job.created_at.desc(), Job.id.desc())
 
 
-def select_matching_customer_ids(member: Member, term: str) -> Select[UUID]:
-    return select_visible_customers(member).where(Customer.search_text.contains(term)).with_only_columns(Customer.id)
+def build_title_condition(term: str) -> ColumnElement[bool]:
+    """A `term` shorter than a trigram matches only the start of a word, which the index can still find."""
+    if len(term) < TRIGRAM_LENGTH:
+        return Job.search_text.startswith(term) | Job.search_text.contains(f" {term}")
+    return Job.search_text.contains(term)
+
+
+def list_job_conditions(member: Member, term: str) -> list[ColumnElement[bool]]:
+    """Return the ways in which a job can match `term`: by its title, or by its customer."""
+    customers = select_customers(member).where(Customer.search_text.contains(term))
+    return [build_title_condition(term), Job.customer_id.in_(customers.with_only_columns(Customer.id))]
 
 
 def search_jobs(session: Session, member: Member, terms: Sequence[str], limit: int) -> Sequence[Job]:
     """Find the newest jobs whose title or customer holds each of `terms`."""
-    statement = select_visible_jobs(member).options(*SUMMARY_LOADERS).where(~build_after_next_occurrence_condition())
-    for term in terms:
-        matches_customer = Job.customer_id.in_(select_matching_customer_ids(member, term))
-        statement = statement.where(Job.search_text.contains(term) | matches_customer)
-    return session.scalars(statement.order_by(Job.created_at.desc(), Job.id.desc()).limit(limit)).all()
+    *other_terms, longest_term = sorted(terms, key=len)
+    job_ids = (
+        select_visible_jobs(member)
+        .with_only_columns(Job.id)
+        .where(~build_after_next_occurrence_condition())
+        .where(*(or_(*list_job_conditions(member, term)) for term in other_terms))
+        .order_by(*NEWEST_JOBS_FIRST)
+        .limit(limit)
+    )
+    # Each branch of a union can use its own trigram index. An OR would read every job of the business.
+    matching_ids = union_all(*map(job_ids.where, list_job_conditions(member, longest_term)))
+    statement = (
+        select(Job).options(*SUMMARY_LOADERS).where(Job.id.in_(matching_ids)).execution_options(custom_plan=True)
+    )
+    return session.scalars(statement.order_by(*NEWEST_JOBS_FIRST).limit(limit)).all()
 
 
 def search_documents(session: Session, statement: Select[DocumentT], terms: Sequence[str]) -> Sequence[DocumentT]:

@@ -1,6 +1,6 @@
 """The rows that a member may see. Every query on a member's behalf starts from one of these statements."""
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, func, or_, select
 
 from dayrig.domain.permissions import Permission, has_permission
 from dayrig.models.customer import Customer
@@ -25,8 +25,13 @@ def select_visible_jobs(member: Member) -> Select[Job]:
     return statement if can_view_all_work(member) else statement.where(Job.assignee_id == member.id)
 
 
+def select_customers(member: Member) -> Select[Customer]:
+    """Select all the business's customers, for a condition on rows that are already limited to the visible ones."""
+    return select(Customer).where(Customer.business_id == member.business_id, Customer.deleted_at.is_(None))
+
+
 def select_visible_customers(member: Member) -> Select[Customer]:
-    statement = select(Customer).where(Customer.business_id == member.business_id, Customer.deleted_at.is_(None))
+    statement = select_customers(member)
     if can_view_all_work(member):
         return statement
     return statement.where(Customer.id.in_(select_visible_jobs(member).with_only_columns(Job.customer_id)))
@@ -36,9 +41,9 @@ def select_visible_estimates(member: Member) -> Select[Estimate]:
     statement = select(Estimate).where(Estimate.business_id == member.business_id)
     if can_view_all_work(member):
         return statement
-    jobs = select_visible_jobs(member)
-    is_source_of_own_job = Estimate.id.in_(jobs.with_only_columns(Job.estimate_id))
-    is_for_own_customer = Estimate.customer_id.in_(jobs.with_only_columns(Job.customer_id))
+    jobs = select_visible_jobs(member).correlate_except(Job)
+    is_source_of_own_job = jobs.where(Job.estimate_id == Estimate.id).exists()
+    is_for_own_customer = jobs.where(Job.customer_id == Estimate.customer_id).exists()
     return statement.where(is_source_of_own_job | ((Estimate.author_id == member.id) & is_for_own_customer))
 
 
@@ -46,9 +51,14 @@ def select_visible_invoices(member: Member) -> Select[Invoice]:
     statement = select(Invoice).where(Invoice.business_id == member.business_id)
     if can_view_all_work(member):
         return statement
-    return statement.where(
-        Invoice.jobs.any(Job.assignee_id == member.id), ~Invoice.jobs.any(Job.assignee_id.is_distinct_from(member.id))
+    # As an anti-join, this would be estimated to leave no rows, and a list would read every invoice before sorting.
+    has_only_own_jobs = (
+        select(func.every(Job.assignee_id.is_not_distinct_from(member.id)))
+        .where(Job.invoice_id == Invoice.id)
+        .correlate_except(Job)
+        .scalar_subquery()
     )
+    return statement.where(Invoice.jobs.any(Job.assignee_id == member.id), has_only_own_jobs)
 
 
 def select_visible_payments(member: Member) -> Select[Payment]:

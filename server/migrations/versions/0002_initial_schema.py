@@ -129,6 +129,7 @@ def upgrade() -> None:
         ["business_id", "search_text"],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 128},
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
@@ -404,6 +405,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
     )
+    op.create_index(op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False)
     op.create_table(
         "rule_executions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -494,9 +496,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("revision_chain_id", "revision", name=op.f("uq_estimates_revision_chain_id_revision")),
     )
     op.create_index(op.f("ix_estimates_address_id"), "estimates", ["address_id"], unique=False)
-    op.create_index(op.f("ix_estimates_business_id_sent_at"), "estimates", ["business_id", "sent_at"], unique=False)
+    op.create_index(
+        op.f("ix_estimates_business_id_sent_at"),
+        "estimates",
+        ["business_id", "sent_at"],
+        unique=False,
+        postgresql_include=["revision", "status"],
+    )
     op.create_index(
         op.f("ix_estimates_business_id_status_number"), "estimates", ["business_id", "status", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_estimates_business_id_status_valid_until"),
+        "estimates",
+        ["business_id", "status", "valid_until"],
+        unique=False,
     )
     op.create_index(op.f("ix_estimates_customer_id"), "estimates", ["customer_id"], unique=False)
     op.create_table(
@@ -560,7 +574,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("public_token", name=op.f("uq_invoices_public_token")),
     )
     op.create_index(op.f("ix_invoices_address_id"), "invoices", ["address_id"], unique=False)
-    op.create_index(op.f("ix_invoices_business_id_issued_at"), "invoices", ["business_id", "issued_at"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_business_id_issued_at"),
+        "invoices",
+        ["business_id", "issued_at"],
+        unique=False,
+        postgresql_include=["status", "total_minor", "tax_minor"],
+    )
     op.create_index(
         op.f("ix_invoices_business_id_status_number"),
         "invoices",
@@ -568,14 +588,10 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["due_date", "total_minor", "paid_minor"],
     )
-    op.create_index(op.f("ix_invoices_customer_id"), "invoices", ["customer_id"], unique=False)
     op.create_index(
-        "ix_invoices_sync_failed",
-        "invoices",
-        ["business_id", "number"],
-        unique=False,
-        postgresql_where=sa.text("sync_status = 'failed'"),
+        op.f("ix_invoices_business_id_sync_status"), "invoices", ["business_id", "sync_status"], unique=False
     )
+    op.create_index(op.f("ix_invoices_customer_id"), "invoices", ["customer_id"], unique=False)
     op.create_table(
         "recurrences",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -732,10 +748,29 @@ def upgrade() -> None:
         sa.UniqueConstraint("id", "business_id", name=op.f("uq_jobs_id_business_id")),
     )
     op.create_index(op.f("ix_jobs_address_id"), "jobs", ["address_id"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_assignee_id_created_at_id"), "jobs", ["assignee_id", "created_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_jobs_assignee_id_start"), "jobs", ["assignee_id", "start"], unique=False)
-    op.create_index(op.f("ix_jobs_business_id_completed_at"), "jobs", ["business_id", "completed_at"], unique=False)
+    op.create_index(op.f("ix_jobs_assignee_id_status"), "jobs", ["assignee_id", "status"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_business_id_completed_at"),
+        "jobs",
+        ["business_id", "completed_at"],
+        unique=False,
+        postgresql_include=["assignee_id"],
+    )
     op.create_index(
         op.f("ix_jobs_business_id_created_at_id"), "jobs", ["business_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_jobs_business_id_search_text"),
+        "jobs",
+        ["business_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 128},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_jobs_business_id_start_id"), "jobs", ["business_id", "start", "id"], unique=False)
     op.create_index(
@@ -754,6 +789,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("recurrence_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_jobs_status_start"), "jobs", ["status", "start"], unique=False)
+    op.create_index(
+        "ix_jobs_without_invoice",
+        "jobs",
+        ["business_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("invoice_id IS NULL"),
+    )
     op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -866,6 +908,12 @@ def upgrade() -> None:
         "booking_requests",
         ["business_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_booking_requests_business_id_email"), "booking_requests", ["business_id", "email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_booking_requests_business_id_phone"), "booking_requests", ["business_id", "phone"], unique=False
     )
     op.create_index(
         op.f("ix_booking_requests_business_id_status_created_at_id"),
@@ -1246,6 +1294,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_booking_requests_job_id"), table_name="booking_requests")
     op.drop_index(op.f("ix_booking_requests_customer_id"), table_name="booking_requests")
     op.drop_index(op.f("ix_booking_requests_business_id_status_created_at_id"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_business_id_phone"), table_name="booking_requests")
+    op.drop_index(op.f("ix_booking_requests_business_id_email"), table_name="booking_requests")
     op.drop_index(op.f("ix_booking_requests_business_id_created_at_id"), table_name="booking_requests")
     op.drop_table("booking_requests")
     op.drop_index(op.f("ix_payments_refund_pending"), table_name="payments", postgresql_where=sa.text("refund_pending"))
@@ -1259,6 +1309,7 @@ def downgrade() -> None:
         op.f("ix_payments_business_id_created_at"), table_name="payments", postgresql_include=["amount_minor"]
     )
     op.drop_table("payments")
+    op.drop_index("ix_jobs_without_invoice", table_name="jobs", postgresql_where=sa.text("invoice_id IS NULL"))
     op.drop_index(op.f("ix_jobs_status_start"), table_name="jobs")
     op.drop_index(
         op.f("ix_jobs_recurrence_id_occurrence_date"),
@@ -1269,9 +1320,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_jobs_customer_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_business_id_status_created_at_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_business_id_start_id"), table_name="jobs")
+    op.drop_index(
+        op.f("ix_jobs_business_id_search_text"),
+        table_name="jobs",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 128},
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_jobs_business_id_created_at_id"), table_name="jobs")
-    op.drop_index(op.f("ix_jobs_business_id_completed_at"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_business_id_completed_at"), table_name="jobs", postgresql_include=["assignee_id"])
+    op.drop_index(op.f("ix_jobs_assignee_id_status"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_assignee_id_start"), table_name="jobs")
+    op.drop_index(op.f("ix_jobs_assignee_id_created_at_id"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_address_id"), table_name="jobs")
     op.drop_table("jobs")
     op.drop_index(op.f("ix_recurrences_next_date"), table_name="recurrences")
@@ -1280,22 +1340,30 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_recurrences_assignee_id"), table_name="recurrences")
     op.drop_index(op.f("ix_recurrences_address_id"), table_name="recurrences")
     op.drop_table("recurrences")
-    op.drop_index("ix_invoices_sync_failed", table_name="invoices", postgresql_where=sa.text("sync_status = 'failed'"))
     op.drop_index(op.f("ix_invoices_customer_id"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_business_id_sync_status"), table_name="invoices")
     op.drop_index(
         op.f("ix_invoices_business_id_status_number"),
         table_name="invoices",
         postgresql_include=["due_date", "total_minor", "paid_minor"],
     )
-    op.drop_index(op.f("ix_invoices_business_id_issued_at"), table_name="invoices")
+    op.drop_index(
+        op.f("ix_invoices_business_id_issued_at"),
+        table_name="invoices",
+        postgresql_include=["status", "total_minor", "tax_minor"],
+    )
     op.drop_index(op.f("ix_invoices_address_id"), table_name="invoices")
     op.drop_table("invoices")
     op.drop_index(op.f("ix_estimates_customer_id"), table_name="estimates")
+    op.drop_index(op.f("ix_estimates_business_id_status_valid_until"), table_name="estimates")
     op.drop_index(op.f("ix_estimates_business_id_status_number"), table_name="estimates")
-    op.drop_index(op.f("ix_estimates_business_id_sent_at"), table_name="estimates")
+    op.drop_index(
+        op.f("ix_estimates_business_id_sent_at"), table_name="estimates", postgresql_include=["revision", "status"]
+    )
     op.drop_index(op.f("ix_estimates_address_id"), table_name="estimates")
     op.drop_table("estimates")
     op.drop_table("rule_executions")
+    op.drop_index(op.f("ix_notifications_target_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_member_id"), table_name="notifications", postgresql_where=sa.text("read_at IS NULL")
     )
@@ -1324,6 +1392,7 @@ def downgrade() -> None:
         op.f("ix_customers_business_id_search_text"),
         table_name="customers",
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 128},
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_customers_business_id_phone"), table_name="customers")

@@ -26,6 +26,10 @@ def customer(admin_client):
     [
         ("CAFE", ["customers", "jobs"]),
         ("leak", ["jobs"]),
+        ("eak", ["jobs"]),
+        ("le", ["jobs"]),
+        ("re", ["jobs"]),
+        ("ak", []),
         ("café leak", ["jobs"]),
         ("café drain", []),
         ("#1", ["estimates", "invoices"]),

@@ -15,7 +15,7 @@ def disconnect_accounting(session: Session, business: Business) -> Business:
     """Clear the realm, and the invoices' sync state that refers to it."""
     session.execute(
         update(Invoice)
-        .where(Invoice.business_id == business.id, Invoice.sync_status != SyncStatus.NONE)
+        .where(Invoice.business_id == business.id, Invoice.sync_status.in_(set(SyncStatus) - {SyncStatus.NONE}))
         .values(sync_status=SyncStatus.NONE, sync_failure=None, accounting_id=None)
     )
     mark_changed(session, business.id, Invoice.__tablename__)

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import Any
 
-from sqlalchemy import Column, ColumnElement, Table, select
+from sqlalchemy import Column, ColumnElement, Table, Text, Uuid, select
 from sqlalchemy.orm import Session
 
 from dayrig.domain.messages import Channel
@@ -41,7 +41,12 @@ def redact_link_tokens(row: CsvRow) -> CsvRow:
 
 
 def generate_table_rows(session: Session, business: Business, table: Table) -> Iterator[CsvRow]:
-    columns = [column for column in table.c if not SECRET_COLUMN_PATTERN.search(column.name)]
+    # Parsing each id into a `UUID` only to format it again is slow.
+    columns = [
+        column.cast(Text).label(column.name) if isinstance(column.type, Uuid) else column
+        for column in table.c
+        if not SECRET_COLUMN_PATTERN.search(column.name)
+    ]
     statement = select(*columns).where(build_ownership_condition(table, business))
     if table is Member.__table__:
         statement = statement.outerjoin(User, User.id == table.c.user_id).add_columns(User.email)

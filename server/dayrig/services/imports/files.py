@@ -9,7 +9,6 @@ from typing import Any
 from zipfile import ZipFile
 
 import charset_normalizer
-from openpyxl import load_workbook
 
 from dayrig.domain.errors.imports import (
     ImportFileError,
@@ -109,6 +108,9 @@ def parse_worksheet(worksheet: Any) -> Iterator[list[str]]:  # noqa: ANN401 - op
 
 def read_workbook_rows(content: bytes, patterns: HeaderPatterns) -> list[SourceRow]:
     """Read the visible worksheet that has the most known headers."""
+    # Imported on first use, because it adds 7 MiB to a process and few ever read a workbook.
+    from openpyxl import load_workbook
+
     try:
         check_workbook_size(content)
         with closing(load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)) as workbook:

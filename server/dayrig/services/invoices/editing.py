@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -24,14 +25,19 @@ from dayrig.services.jobs.queries import lock_job
 from dayrig.services.pricing import apply_record_input, copy_pricing, initialize_record
 
 
+def build_empty_draft(due_date: date) -> Invoice:
+    # A collection that is not set would be queried after the insert.
+    return Invoice(due_date=due_date, jobs=[], payments=[], attempts=[])
+
+
 def create_invoice(session: Session, member: Member, invoice_input: InvoiceInput) -> Invoice:
-    invoice = Invoice(due_date=invoice_input.due_date or get_default_due_date(member.business), jobs=[], payments=[])
+    invoice = build_empty_draft(invoice_input.due_date or get_default_due_date(member.business))
     initialize_record(session, member, invoice, invoice_input)
     return insert_document(session, invoice)
 
 
 def build_draft_from(source: PricedRecord) -> Invoice:
-    invoice = Invoice(due_date=get_default_due_date(source.business), jobs=[], payments=[])
+    invoice = build_empty_draft(get_default_due_date(source.business))
     copy_pricing(source, invoice)
     return invoice
 

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from dayrig.domain.invoice_status import InvoiceStatus, calculate_balance, count_overdue_days
@@ -38,15 +38,19 @@ SUMMARY_COLUMNS = (
     Invoice.sync_failure,
     Invoice.created_at,
 )
+# An invoice has few payments and attempts. Its lines and jobs can number hundreds, so they are not joined too.
+DETAIL_LOADERS = tuple(map(joinedload, (Invoice.customer, Invoice.address, Invoice.payments, Invoice.attempts)))
+DETAIL_STATEMENT = select(Invoice).options(*DETAIL_LOADERS).where(Invoice.id == bindparam("invoice_id"))
 
 
 def get_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
-    statement = select_visible_invoices(member).options(joinedload(Invoice.customer), joinedload(Invoice.address))
-    return get_record(session, statement, invoice_id)
+    return get_record(session, select_visible_invoices(member).options(*DETAIL_LOADERS), invoice_id)
 
 
 def lock_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
-    return lock_record(session, select_visible_invoices(member), invoice_id)
+    lock_record(session, select_visible_invoices(member), invoice_id)
+    # Rows joined to the locking statement would date from before the wait for the lock.
+    return session.scalars(DETAIL_STATEMENT, {"invoice_id": invoice_id}).unique().one()
 
 
 def lock_invoice_with_jobs(session: Session, member: Member, invoice_id: UUID) -> Invoice:

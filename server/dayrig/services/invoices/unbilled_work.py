@@ -1,8 +1,9 @@
 """Completed jobs that have no issued invoice, and the invoices that would bill them."""
 
-from sqlalchemy import Select, func
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session, contains_eager, selectinload
 
+from dayrig.domain.invoice_status import InvoiceStatus
 from dayrig.domain.job_status import JobStatus
 from dayrig.domain.messages import Channel
 from dayrig.models.customer import Customer
@@ -17,6 +18,7 @@ from dayrig.services.invoices.balances import BALANCE_MINOR
 from dayrig.services.invoices.grouping import get_service_date, group_jobs_by_invoice
 from dayrig.services.pagination import fetch_page
 from dayrig.services.pricing import calculate_record_totals
+from dayrig.services.records import match_any_id
 from dayrig.services.visibility import select_visible_jobs
 
 GROUPING_LOADERS = (
@@ -27,12 +29,17 @@ GROUPING_LOADERS = (
 
 
 def select_unbilled_jobs(member: Member) -> Select[Job]:
+    job_ids = (
+        select_visible_jobs(member).with_only_columns(Job.id).where(Job.status == JobStatus.COMPLETED, ~Job.no_charge)
+    )
+    draft_ids = select(Invoice.id).filter_by(business_id=member.business_id, status=InvoiceStatus.DRAFT)
+    # The ids come first, so that the joins read only these few jobs and not ten years of billed ones.
+    unbilled_ids = job_ids.where(Job.invoice_id.is_(None) | match_any_id(Job.invoice_id, draft_ids))
     return (
-        select_visible_jobs(member)
+        select(Job)
         .join(Job.customer)
         .outerjoin(Job.invoice)
-        .where(Job.status == JobStatus.COMPLETED, ~Job.no_charge)
-        .where(Invoice.issued_at.is_(None), Customer.deleted_at.is_(None))
+        .where(match_any_id(Job.id, unbilled_ids), Customer.deleted_at.is_(None))
     )
 
 

@@ -40,9 +40,9 @@ def select_visible_messages(member: Member) -> Select[MessageLog]:
         return statement
     return statement.where(
         or_(
-            MessageLog.job_id.in_(select_visible_jobs(member).with_only_columns(Job.id)),
-            MessageLog.estimate_id.in_(select_visible_estimates(member).with_only_columns(Estimate.id)),
-            MessageLog.invoice_id.in_(select_visible_invoices(member).with_only_columns(Invoice.id)),
+            select_visible_jobs(member).where(Job.id == MessageLog.job_id).exists(),
+            select_visible_estimates(member).where(Estimate.id == MessageLog.estimate_id).exists(),
+            select_visible_invoices(member).where(Invoice.id == MessageLog.invoice_id).exists(),
         )
     )
 

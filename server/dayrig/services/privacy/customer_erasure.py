@@ -26,7 +26,7 @@ from dayrig.services.customers.deletion import delete_customer
 from dayrig.services.customers.editing import update_search_columns
 from dayrig.services.live_updates import ALL_TABLES, mark_changed
 from dayrig.services.privacy.stored_responses import erase_stored_responses
-from dayrig.services.records import lock_record
+from dayrig.services.records import lock_record, match_any_id
 from dayrig.services.uploads import enqueue_file_deletion
 
 ERASED_CUSTOMER_NAME = "Erased customer"
@@ -68,14 +68,18 @@ def delete_notifications(session: Session, customer: Customer, bookings: Sequenc
     is_about_customer = or_(
         Notification.customer_id == customer.id,
         Notification.target_id.in_([booking.id for booking in bookings]),
-        *(Notification.target_id.in_(select_record_ids(model, customer)) for model in (Estimate, Job, Invoice)),
+        *(
+            match_any_id(Notification.target_id, select_record_ids(model, customer))
+            for model in (Estimate, Job, Invoice)
+        ),
     )
     session.execute(delete(Notification).where(Notification.business_id == customer.business_id, is_about_customer))
 
 
 def delete_attachments(session: Session, customer: Customer) -> None:
     job_ids, estimate_ids = select_record_ids(Job, customer), select_record_ids(Estimate, customer)
-    session.execute(delete(Signature).where(Signature.job_id.in_(job_ids) | Signature.estimate_id.in_(estimate_ids)))
+    belongs_to_customer = match_any_id(Signature.job_id, job_ids) | match_any_id(Signature.estimate_id, estimate_ids)
+    session.execute(delete(Signature).where(belongs_to_customer))
     session.execute(delete(NoteConflict).where(NoteConflict.job_id.in_(job_ids)))
     for photo in session.scalars(delete(Photo).where(Photo.job_id.in_(job_ids)).returning(Photo)).all():
         enqueue_file_deletion(session, customer.business_id, photo.image_key)
@@ -100,9 +104,9 @@ def redact_line_items(session: Session, customer: Customer, country: str) -> Non
     if customer.phone:
         terms.append(format_phone(customer.phone, country))
     belongs_to_customer = or_(
-        LineItem.estimate_id.in_(select_record_ids(Estimate, customer)),
-        LineItem.job_id.in_(select_record_ids(Job, customer)),
-        LineItem.invoice_id.in_(select_record_ids(Invoice, customer)),
+        match_any_id(LineItem.estimate_id, select_record_ids(Estimate, customer)),
+        match_any_id(LineItem.job_id, select_record_ids(Job, customer)),
+        match_any_id(LineItem.invoice_id, select_record_ids(Invoice, customer)),
     )
     statement = select(LineItem).where(LineItem.business_id == customer.business_id, belongs_to_customer)
     for line in session.scalars(statement):

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, func
 from sqlalchemy.dialects.postgresql import array
@@ -22,6 +22,15 @@ def build_age_index(today: date) -> ColumnElement[int]:
     return func.width_bucket(today - Invoice.due_date, array(AGE_THRESHOLD_DAYS))
 
 
+def list_age_conditions(age: InvoiceAge, today: date) -> list[ColumnElement[bool]]:
+    """Bound `due_date` itself, because PostgreSQL cannot estimate how many rows have an age index."""
+    threshold_dates = [today - timedelta(days=days) for days in AGE_THRESHOLD_DAYS]
+    return [
+        Invoice.due_date <= threshold_date if index < AGES.index(age) else Invoice.due_date > threshold_date
+        for index, threshold_date in enumerate(threshold_dates)
+    ]
+
+
 def sum_outstanding_by_age(session: Session, member: Member) -> list[OutstandingGroup]:
     age_index = build_age_index(member.business.today).label("age_index")
     statement = select_visible_invoices(member).with_only_columns(age_index, func.sum(BALANCE_MINOR), func.count())
@@ -32,6 +41,6 @@ def sum_outstanding_by_age(session: Session, member: Member) -> list[Outstanding
 
 
 def list_outstanding_invoices(session: Session, member: Member, query: OutstandingInvoiceQuery) -> Page[InvoiceSummary]:
-    conditions = [build_age_index(member.business.today) == AGES.index(query.age)] if query.age else []
+    conditions = list_age_conditions(query.age, member.business.today) if query.age else []
     invoice_query = InvoiceQuery(filter=InvoiceFilter.OPEN, limit=query.limit, cursor=query.cursor)
     return list_invoices(session, member, invoice_query, *conditions)
