@@ -29,7 +29,7 @@ async function signIn(user) {
 async function signOutWithUnsentWork(device) {
   await renderApp({ device, path: "/account" });
   await tap("Sign out");
-  await screen.findByText("1 change hasn't synced");
+  await screen.findByText("Some work hasn't synced");
   await tap("Sign out");
   await findControl("Sign in");
 }

@@ -15,6 +15,11 @@ import { retryWrite } from "@/lib/queries/jobWrites";
 import { showToast } from "@/lib/store/toast";
 import { spacing } from "@/lib/theme/metrics";
 
+function describeRefusal({ code, details }: NonNullable<QueuedWrite["refusal"]>): string {
+  if (code === "not_found") return t("sync.jobUnavailable");
+  return details.fromStatus === "cancelled" ? t("errors.job_cancelled") : describeErrorCode(code, details);
+}
+
 async function retryAndReport(write: QueuedWrite): Promise<void> {
   await retryWrite(write);
   const isRefusedAgain = useWriteQueue.getState().refusedWrites.some(({ id }) => id === write.id);
@@ -28,9 +33,7 @@ export function RefusedWriteCard({ write }: { write: QueuedWrite }) {
     <RowGroup>
       <WriteRow write={write} />
       <Column gap="md" style={styles.details}>
-        <Text color="danger">
-          {refusal.code === "not_found" ? t("sync.jobUnavailable") : describeErrorCode(refusal.code, refusal.details)}
-        </Text>
+        <Text color="danger">{describeRefusal(refusal)}</Text>
         {change.kind === "notes" && change.notes ? <QuotedNotes text={change.notes} /> : null}
         <Row gap="sm" align="stretch">
           <Button

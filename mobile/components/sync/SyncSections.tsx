@@ -54,7 +54,7 @@ function getEditorPath({ kind, document, customer }: Draft): string {
 }
 
 export function Drafts() {
-  const { formatDateTime } = useFormatters();
+  const { formatDay, toBusinessDate } = useFormatters();
   const { drafts } = useDrafts();
   if (drafts.length === 0) return null;
   return (
@@ -65,7 +65,7 @@ export function Drafts() {
             <Column fill>
               <ListRow
                 title={t(`sync.drafts.${draft.kind}`)}
-                subtitle={joinDetails(draft.customer?.name, formatDateTime(draft.updatedAt))}
+                subtitle={joinDetails(draft.customer?.name, formatDay(toBusinessDate(draft.updatedAt)))}
                 leading={<IconTile icon="receipt-outline" tone="neutral" />}
                 onPress={() => router.push(getEditorPath(draft))}
               />

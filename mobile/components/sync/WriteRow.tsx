@@ -28,7 +28,6 @@ export function WriteRow({ write, trailing }: Pick<ListRowProps, "trailing"> & {
   return (
     <ListRow
       title={describeChange(change)}
-      subtitle={joinDetails(job.customerName, job.title)}
       leading={
         change.kind === "photo" ? (
           <Image source={getDevice().files.getDocumentUri(change.fileName)} alt="" style={styles.thumbnail} />
@@ -38,6 +37,9 @@ export function WriteRow({ write, trailing }: Pick<ListRowProps, "trailing"> & {
       }
       trailing={trailing}
     >
+      <Text variant="secondary" numberOfLines={1}>
+        {joinDetails(job.customerName, job.title)}
+      </Text>
       <Text variant="secondary">{formatDateTime(write.occurredAt)}</Text>
     </ListRow>
   );

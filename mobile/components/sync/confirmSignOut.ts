@@ -7,11 +7,11 @@ import { requestConfirmation } from "@/lib/store/confirmation";
 /** Signs out, after a warning if the member has work that the server lacks. That work stays on the phone. */
 export async function confirmSignOut(): Promise<void> {
   const { pendingWrites, refusedWrites } = useWriteQueue.getState();
-  const count = pendingWrites.length + refusedWrites.length + useDrafts.getState().drafts.length;
+  const hasUnsentWork = pendingWrites.length + refusedWrites.length + useDrafts.getState().drafts.length > 0;
   const isConfirmed =
-    count === 0 ||
+    !hasUnsentWork ||
     (await requestConfirmation({
-      title: t("sync.signOut.title", { count }),
+      title: t("sync.signOut.title"),
       message: t("sync.signOut.message"),
       confirmLabel: t("sync.signOut.confirm"),
       cancelLabel: t("sync.signOut.cancel"),
