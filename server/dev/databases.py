@@ -11,6 +11,10 @@ from sqlalchemy import make_url
 from dev.configuration import DATABASE_URL, SERVER_DIRECTORY
 
 
+def build_database_url(name: str) -> str:
+    return make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
+
+
 def connect_to_server(database_url: str) -> psycopg.Connection:
     url = make_url(database_url).set(drivername="postgresql", database="postgres")
     return psycopg.connect(url.render_as_string(hide_password=False), autocommit=True)
@@ -25,6 +29,12 @@ def create_database_if_missing(database_url: str) -> None:
             )
 
 
+def drop_database(database_url: str) -> None:
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
 def create_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
@@ -37,11 +47,9 @@ def prepare_database(database_url: str) -> None:
 @contextmanager
 def create_temporary_database(purpose: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server of `DATABASE_URL`, and drop it afterwards."""
-    name = f"dayrig_{purpose}_{secrets.token_hex(4)}"
-    database_url = make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
+    database_url = build_database_url(f"dayrig_{purpose}_{secrets.token_hex(4)}")
     try:
         prepare_database(database_url)
         yield database_url
     finally:
-        with connect_to_server(database_url) as connection:
-            connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+        drop_database(database_url)

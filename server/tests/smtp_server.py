@@ -1,4 +1,3 @@
-import socket
 import ssl
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -7,10 +6,7 @@ from email import message_from_bytes, policy
 import trustme
 from aiosmtpd.controller import Controller
 
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+from dev.processes import find_free_port
 
 
 @dataclass

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.processes import build_environment
+from dev.processes import build_environment
 from tests.smtp_server import run_smtp_server
 
 
@@ -12,4 +12,4 @@ def smtp_server():
 
 @pytest.fixture
 def environment(app, settings, smtp_server):
-    return build_environment(settings, smtp_server)
+    return build_environment(settings, SMTP_PORT=str(smtp_server.port), SMTP_CA_FILE=smtp_server.ca_file)

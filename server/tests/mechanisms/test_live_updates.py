@@ -6,8 +6,8 @@ from sqlalchemy import text
 
 from dayrig.routes.api import live
 from dev.api_client import sign_in
+from dev.processes import wait_until
 from tests.factories import PASSWORD, create_admin_client, create_customer, create_estimate, create_sent_invoice
-from tests.processes import wait_until
 
 LISTENER_QUERY = "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'"
 
