@@ -106,7 +106,7 @@ export function RevenueChart({ buckets, interval, selectedIndex, onSelect }: Rev
           ))}
         </Column>
         <ScrollView ref={scrollViewRef} horizontal bounces={false}>
-          <Column gap="xs">
+          <Column gap="xs" style={{ width: buckets.length * columnWidth }}>
             <Row role="radiogroup">
               {buckets.map((bucket, index) => (
                 <BucketColumn
@@ -144,8 +144,8 @@ const useStyles = createStyles((colors) => ({
   // Each tick's label is centered on its grid line.
   ticks: { height: PLOT_HEIGHT + LABEL_HEIGHT },
   plot: { marginTop: LABEL_HEIGHT / 2 },
-  label: { fontSize: 12, lineHeight: LABEL_HEIGHT },
-  dateLabels: { height: LABEL_HEIGHT + spacing.xs },
+  label: { flexShrink: 0, fontSize: 12, lineHeight: LABEL_HEIGHT },
+  dateLabels: { height: LABEL_HEIGHT + spacing.xs, overflow: "hidden" },
   grid: { position: "absolute", left: 0, right: 0, height: PLOT_HEIGHT },
   gridLine: { height: 1, backgroundColor: colors.divider },
   highlight: { flex: 1, backgroundColor: colors.primary, opacity: 0.16 },
