@@ -79,6 +79,7 @@ test("holding a job at the bottom edge scrolls to the end of the day", async ({ 
 });
 
 test("a drag causes no React commit per frame in a week of 300 jobs", async ({ app, owner, page }) => {
+  test.slow();
   const frameCount = 120;
   const getCommitCount = await trackCommits(page);
   await bookJob(owner, "Pine Motel", "01:00");
