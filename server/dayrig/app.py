@@ -10,6 +10,7 @@ from dayrig.providers.registry import Providers
 from dayrig.routes import api, health, public, webhooks
 from dayrig.routes.body_limit import BodyLimitMiddleware
 from dayrig.routes.error_handlers import register_error_handlers
+from dayrig.routes.response_headers import ResponseHeadersMiddleware
 from dayrig.runtime import create_database_engine, create_session_factory
 from dayrig.services.live_subscriptions import run_listener
 from dayrig.services.live_updates import register_change_publisher
@@ -45,5 +46,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.include_router(public.router)
     app.include_router(webhooks.router)
     app.include_router(health.router)
-    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
+    # Without `no-cache`, a browser reuses a file of the previous release without checking its ETag.
+    static_files = ResponseHeadersMiddleware(StaticFiles(directory=STATIC_DIRECTORY), {"Cache-Control": "no-cache"})
+    app.mount("/static", static_files)
     return app

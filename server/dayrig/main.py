@@ -1,8 +1,12 @@
 """Production entry point of the API: `uvicorn dayrig.main:app`."""
 
 from dayrig.app import create_app
-from dayrig.providers.registry import load_providers
-from dayrig.settings import Settings
+from dayrig.routes.request_log import RequestLogMiddleware
+from dayrig.routes.response_headers import ResponseHeadersMiddleware
+from dayrig.startup import initialize_process
 
-settings = Settings()
-app = create_app(settings, load_providers(settings))
+HSTS_HEADERS = {"Strict-Transport-Security": "max-age=31536000"}
+
+settings, providers = initialize_process()
+# Middleware added with `add_middleware` does not see the 500 response of an unhandled exception.
+app = RequestLogMiddleware(ResponseHeadersMiddleware(create_app(settings, providers), HSTS_HEADERS))

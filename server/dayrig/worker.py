@@ -4,20 +4,37 @@ Celery only triggers the work. The work itself is in PostgreSQL, so losing Redis
 """
 
 from celery import Celery
+from celery.signals import setup_logging
 
-from dayrig.providers.registry import load_providers
 from dayrig.runtime import create_database_engine, create_session_factory
 from dayrig.services import background
 from dayrig.services.live_updates import register_change_publisher
-from dayrig.settings import Settings
+from dayrig.startup import initialize_process
 
-settings = Settings()
+BROKER_TIMEOUT_SECONDS = 30
+
+settings, providers = initialize_process()
+# The engine connects on first use. Only tasks may use it, so that no connection is shared across the fork.
 engine = create_database_engine(settings.database_url)
-session_factory = create_session_factory(engine, settings, load_providers(settings))
+session_factory = create_session_factory(engine, settings, providers)
 register_change_publisher(session_factory)
 
 app = Celery("dayrig", broker=settings.redis_url)
-app.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+app.conf.update(
+    task_ignore_result=True,
+    broker_connection_max_retries=None,
+    # Kombu sets no timeouts, so a Redis host that stops answering would block the beat.
+    broker_transport_options={
+        "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+        "socket_keepalive": True,
+    },
+)
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """Celery installs its own handlers unless this signal has a receiver."""
 
 
 @app.task

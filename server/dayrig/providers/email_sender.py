@@ -2,10 +2,13 @@ import smtplib
 import ssl
 from contextlib import closing, suppress
 from dataclasses import dataclass
+from email import policy
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
+
+from email_validator import validate_email
 
 from dayrig.providers.errors import ProviderRejectedError, ProviderUnavailableError
 from dayrig.settings import Settings
@@ -26,6 +29,11 @@ class OutgoingEmail:
 class EmailSender(Protocol):
     def send(self, email: OutgoingEmail) -> None:
         """Send `email`, or raise a `ProviderError`."""
+
+
+def encode_address(address: str) -> str | None:
+    """Return `address` with its domain in IDNA, or None if its local part is not ASCII and so needs SMTPUTF8."""
+    return address if address.isascii() else validate_email(address, check_deliverability=False).ascii_email
 
 
 class SmtpEmailSender:
@@ -62,14 +70,15 @@ class SmtpEmailSender:
 
     def _build_message(self, email: OutgoingEmail) -> EmailMessage:
         sender = Address(email.from_name, addr_spec=self._settings.email_from_address)
-        message = EmailMessage()
+        # smtplib does not negotiate 8BITMIME, which the default policy's 8-bit bodies require.
+        message = EmailMessage(policy.SMTP.clone(cte_type="7bit"))
         message["From"] = sender
-        message["To"] = email.to
+        message["To"] = encode_address(email.to) or email.to
         message["Subject"] = email.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender.domain)
-        if email.reply_to:
-            message["Reply-To"] = email.reply_to
+        if reply_address := email.reply_to and encode_address(email.reply_to):
+            message["Reply-To"] = reply_address
         message.set_content(email.text)
         message.add_alternative(email.html, subtype="html")
         return message

@@ -1,5 +1,6 @@
 """Turns every refusal into `{code, message, fieldErrors, details}`, or into a page for a browser."""
 
+import logging
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
@@ -22,6 +23,8 @@ from dayrig.domain.errors.base import (
 from dayrig.routes.body_limit import BodyLimitError
 from dayrig.routes.pages import render_page
 from dayrig.schemas.base import ErrorResponse, FieldError
+
+logger = logging.getLogger(__name__)
 
 ERROR_STATUSES: dict[type[DomainError], HTTPStatus] = {
     UnauthenticatedError: HTTPStatus.UNAUTHORIZED,
@@ -81,6 +84,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     async def handle_database_error(request: Request, error: OperationalError) -> Response:
+        logger.warning("The transaction failed", exc_info=error)
         message = f"The transaction failed with {type(error.orig).__name__}. Retry with the same Idempotency-Key."
         body = ErrorResponse(code="database_unavailable", message=message)
         return build_error_response(request, HTTPStatus.SERVICE_UNAVAILABLE, body)

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO, Literal
@@ -6,8 +7,8 @@ from uuid import UUID, uuid4
 from PIL import Image, ImageOps
 from sqlalchemy.orm import Session
 
-from dayrig.domain.errors.requests import ImageTooLargeError, InvalidImageError
-from dayrig.domain.limits import MAX_IMAGE_PIXELS
+from dayrig.domain.errors.requests import ImageSideTooLongError, ImageTooLargeError, InvalidImageError
+from dayrig.domain.limits import MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PIXELS
 from dayrig.models.outbox_task import TaskKind
 from dayrig.runtime import get_providers
 from dayrig.services.outbox import enqueue_task
@@ -23,6 +24,9 @@ class ImageEncoding:
 LOGO_ENCODING = ImageEncoding("png", "RGBA", max_side_pixels=400)
 PHOTO_ENCODING = ImageEncoding("jpeg", "RGB", max_side_pixels=2048)
 
+# Decoding MAX_IMAGE_PIXELS takes hundreds of MiB. A lock would not bound that: malloc retains freed memory per thread.
+image_executor = ThreadPoolExecutor(max_workers=1)
+
 
 def reencode_image(source: BinaryIO, encoding: ImageEncoding) -> bytes:
     """Decode `source`, turn it upright, shrink it and encode its pixels without any metadata."""
@@ -31,11 +35,13 @@ def reencode_image(source: BinaryIO, encoding: ImageEncoding) -> bytes:
         with Image.open(source, formats=["JPEG", "PNG", "WEBP"]) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise too_large_error
+            if max(image.size) > MAX_IMAGE_SIDE_PIXELS:
+                raise ImageSideTooLongError(limit_pixels=MAX_IMAGE_SIDE_PIXELS)
             image.thumbnail((encoding.max_side_pixels, encoding.max_side_pixels))
             upright_image = ImageOps.exif_transpose(image).convert(encoding.mode)
     except Image.DecompressionBombError as error:
         raise too_large_error from error
-    except (OSError, ValueError, SyntaxError) as error:
+    except (OSError, EOFError, ValueError, SyntaxError) as error:
         raise InvalidImageError() from error
 
     output = BytesIO()
@@ -47,7 +53,8 @@ def reencode_image(source: BinaryIO, encoding: ImageEncoding) -> bytes:
 def store_image(session: Session, business_id: UUID, source: BinaryIO, encoding: ImageEncoding) -> str:
     """Store a re-encoded copy of `source` and return its file key."""
     key = f"{business_id}/{uuid4()}.{encoding.format}"
-    get_providers(session).file_storage.write(key, reencode_image(source, encoding))
+    content = image_executor.submit(reencode_image, source, encoding).result()
+    get_providers(session).file_storage.write(key, content)
     return key
 
 

@@ -4,6 +4,14 @@ from subprocess import CalledProcessError
 import pytest
 from websockets.sync.client import connect
 
+from dev.processes import (
+    TIMEOUT_SECONDS,
+    create_http_client,
+    run_api_server,
+    run_redis_server,
+    run_worker,
+    wait_until,
+)
 from tests.factories import (
     BUSINESS_PROFILE,
     PASSWORD,
@@ -11,14 +19,6 @@ from tests.factories import (
     create_job,
     create_sent_invoice,
     record_cash_payment,
-)
-from tests.processes import (
-    TIMEOUT_SECONDS,
-    create_http_client,
-    run_api_server,
-    run_redis_server,
-    run_worker,
-    wait_until,
 )
 
 

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from dayrig.providers.email_sender import OutgoingEmail, SmtpEmailSender
@@ -47,3 +49,18 @@ def test_business_name_stays_text_in_from_header(delivered_message):
 def test_untrusted_certificate_is_refused(settings, smtp_server):
     with pytest.raises(ProviderUnavailableError, match="SSLCertVerificationError"):
         create_sender(settings, smtp_server.port, ca_file=None).send(EMAIL)
+
+
+@pytest.mark.parametrize(("field", "header"), [("to", "To"), ("reply_to", "Reply-To")])
+def test_international_domain_is_sent_as_ascii(settings, smtp_server, field, header):
+    email = replace(EMAIL, **{field: "info@müller.example.com"})
+
+    create_sender(settings, smtp_server.port, smtp_server.ca_file).send(email)
+
+    assert smtp_server.messages[0][header] == "info@xn--mller-kva.example.com"
+
+
+def test_non_ascii_body_is_sent_in_seven_bits(settings, smtp_server):
+    create_sender(settings, smtp_server.port, smtp_server.ca_file).send(replace(EMAIL, text="Total: 5 €"))
+
+    assert smtp_server.messages[0].as_bytes().isascii()

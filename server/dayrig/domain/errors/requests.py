@@ -27,3 +27,7 @@ class ImageTooLargeError(InvalidInputError):
     code = "image_too_large"
     message = "file exceeds the limit of {limit_megapixels} megapixels."
     field = "file"
+
+
+class ImageSideTooLongError(InvalidImageError):
+    message = "The width or height of file exceeds the limit of {limit_pixels} pixels."

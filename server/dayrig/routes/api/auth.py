@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from dayrig.routes.dependencies import CurrentIdentity, DatabaseSession
+from dayrig.routes.dependencies import ClientIp, CurrentIdentity, DatabaseSession
 from dayrig.schemas.account import (
     PasswordChangeInput,
     PasswordResetRequestInput,
@@ -9,12 +9,14 @@ from dayrig.schemas.account import (
     SignUpInput,
 )
 from dayrig.services.accounts import password_resets, passwords, sessions
+from dayrig.services.accounts.sign_up_limit import record_sign_up_attempt
 
 router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/sign-up", status_code=201)
-def sign_up(session: DatabaseSession, body: SignUpInput) -> SessionToken:
+def sign_up(session: DatabaseSession, body: SignUpInput, ip: ClientIp) -> SessionToken:
+    record_sign_up_attempt(session, ip)
     return sessions.sign_up(session, body)
 
 

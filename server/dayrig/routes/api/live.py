@@ -4,6 +4,7 @@
 """
 
 from contextlib import suppress
+from uuid import UUID
 
 from anyio import create_task_group, fail_after
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -14,7 +15,7 @@ from sqlalchemy.exc import OperationalError
 from dayrig.domain.errors.base import UnauthenticatedError
 from dayrig.routes.dependencies import open_transaction
 from dayrig.schemas.live import LiveAuthenticationFrame
-from dayrig.services.accounts.sessions import Identity, authenticate_token
+from dayrig.services.accounts.sessions import authenticate_token
 from dayrig.services.live_subscriptions import SubscriptionRegistry
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -33,17 +34,19 @@ async def receive_token(websocket: WebSocket) -> str:
     return LiveAuthenticationFrame.model_validate_json(message.get("text") or "").token
 
 
-async def authenticate_socket(websocket: WebSocket, token: str) -> Identity:
+async def authenticate_socket(websocket: WebSocket, token: str) -> tuple[UUID, UUID]:
+    """Return only the business id and user id, so that an open socket retains no ORM rows."""
     async with open_transaction(websocket) as session:
-        return await run_in_threadpool(authenticate_token, session, token)
+        identity = await run_in_threadpool(authenticate_token, session, token)
+    if identity.member is None:
+        raise UnauthenticatedError()
+    return identity.member.business_id, identity.auth_session.user_id
 
 
 async def send_hints(websocket: WebSocket, token: str) -> None:
-    identity = await authenticate_socket(websocket, token)
-    if identity.member is None:
-        raise UnauthenticatedError()
+    business_id, user_id = await authenticate_socket(websocket, token)
     registry: SubscriptionRegistry = websocket.state.subscription_registry
-    with registry.open_subscription(identity.member.business_id, identity.auth_session.user_id) as subscription:
+    with registry.open_subscription(business_id, user_id) as subscription:
         while True:
             tables = await subscription.wait_for_tables(HEARTBEAT_INTERVAL_SECONDS)
             if subscription.needs_authentication:
