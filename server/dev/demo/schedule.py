@@ -1,36 +1,26 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime, timedelta
-
-from sqlalchemy import Text, cast, delete, select, update
 
 from dayrig.domain.clock import get_utc_now
 from dayrig.domain.job_status import JobStatus
-from dayrig.domain.messages import MessageStatus
-from dayrig.models.message import MessageLog, Notification
-from dayrig.models.outbox_task import OutboxTask
-from dayrig.runtime import SessionFactory
 from dayrig.services.background import run_scan
 from dev.api_client import JsonObject
+from dev.demo.billing import create_estimate
 from dev.demo.business import DemoBusiness, build_line_items
+from dev.demo.history import Step, suppress_notifications
 from dev.demo.logins import DemoLogin
-from dev.demo.schedule_data import ELENA, PAST_JOBS, PINS, SERVICES, TODAY_JOBS, UNSCHEDULED_JOBS, UPCOMING_JOBS
+from dev.demo.schedule_data import (
+    ELENA,
+    ESTIMATED_SERVICES,
+    PAST_JOBS,
+    PINS,
+    SERVICES,
+    TODAY_JOBS,
+    UNSCHEDULED_JOBS,
+    UPCOMING_JOBS,
+    PastJob,
+)
 
 NOTIFIED_JOB_COUNT = 3
-
-
-@contextmanager
-def suppress_notifications(session_factory: SessionFactory) -> Iterator[None]:
-    """Delete the notifications created in this context, and log its messages as sent without delivering them."""
-    with session_factory() as session:
-        is_new_notification = Notification.id.not_in(session.scalars(select(Notification.id)).all())
-        is_new_message = MessageLog.id.not_in(session.scalars(select(MessageLog.id)).all())
-    yield
-    with session_factory.begin() as session:
-        new_message_ids = select(cast(MessageLog.id, Text)).where(is_new_message)
-        session.execute(delete(OutboxTask).where(OutboxTask.argument.in_(new_message_ids)))
-        session.execute(update(MessageLog).where(is_new_message).values(status=MessageStatus.SENT))
-        session.execute(delete(Notification).where(is_new_notification))
 
 
 def create_job(demo: DemoBusiness, customer: str, title: str, **fields: object) -> JsonObject:
@@ -59,16 +49,34 @@ def advance_job(demo: DemoBusiness, job: JsonObject, status: JobStatus) -> None:
         demo.owner.post_json(path, status=JobStatus.COMPLETED, occurredAt=end.isoformat())
 
 
-def seed_past_jobs(demo: DemoBusiness) -> None:
-    for day_offset, clock_time, assignee, customer, title, method in PAST_JOBS:
-        start = demo.get_instant(day_offset, clock_time)
-        with demo.set_clock(day_offset - 3):
-            job = create_job(demo, customer, title, **build_slot(demo, assignee, start))
-        with demo.set_clock(day_offset, "17:00"):
-            advance_job(demo, job, JobStatus.COMPLETED)
-            if method:
-                payment = {"method": method, "amountMinor": job["totalMinor"]}
-                demo.owner.post_json(f"/jobs/{job['id']}/checkout", payment=payment)
+def book_job(demo: DemoBusiness, customer: str, title: str, slot: JsonObject) -> JsonObject:
+    service = SERVICES[title]
+    if title not in ESTIMATED_SERVICES:
+        return create_job(demo, customer, title, **slot)
+    job_path = f"/jobs/{create_estimate(demo, customer, title, service.quantities, 'approved')['jobId']}"
+    demo.owner.put_json(f"{job_path}/slot", durationMin=service.duration_min, **slot)
+    return demo.owner.get_json(job_path)
+
+
+def plan_past_job(demo: DemoBusiness, past_job: PastJob) -> list[Step]:
+    day_offset, clock_time, assignee, customer, title, method = past_job
+    slot = build_slot(demo, assignee, demo.get_instant(day_offset, clock_time))
+    job: JsonObject = {}
+
+    def complete_job() -> None:
+        advance_job(demo, job, JobStatus.COMPLETED)
+        if method:
+            payment = {"method": method, "amountMinor": job["totalMinor"]}
+            demo.owner.post_json(f"/jobs/{job['id']}/checkout", payment=payment)
+
+    return [
+        Step(day_offset - 3, "09:20", lambda: job.update(book_job(demo, customer, title, slot))),
+        Step(day_offset, "17:00", complete_job),
+    ]
+
+
+def plan_past_jobs(demo: DemoBusiness) -> list[Step]:
+    return [step for past_job in PAST_JOBS for step in plan_past_job(demo, past_job)]
 
 
 def seed_today_jobs(demo: DemoBusiness) -> None:
@@ -102,7 +110,6 @@ def seed_schedule(demo: DemoBusiness) -> None:
 
     session_factory = demo.owner.api_app.state.session_factory
     with suppress_notifications(session_factory):
-        seed_past_jobs(demo)
         seed_today_jobs(demo)
         seed_recurring_job(demo)
         seed_upcoming_jobs(demo, UPCOMING_JOBS[:-NOTIFIED_JOB_COUNT])

@@ -1,7 +1,7 @@
 from typing import NamedTuple
 
 from dayrig.domain.job_status import JobStatus
-from dev.demo.logins import OWNER, TECHNICIANS
+from dev.demo.logins import OWNER, TECHNICIANS, DemoLogin
 
 MARCUS, ELENA = TECHNICIANS
 
@@ -26,6 +26,9 @@ SERVICES = {
     "Grease trap service": Service(60, {"Grease trap service": "1"}),
     "Expansion tank": Service(120, {"Expansion tank": "1", "Installation labor": "1.5"}),
 }
+
+# A past job for one of these starts as an approved estimate.
+ESTIMATED_SERVICES = ("Water heater replacement", "Faucet replacement", "Expansion tank")
 
 PINS = {
     "Maple Street Bakery": (42.0968, -72.5771),
@@ -58,7 +61,17 @@ TODAY_JOBS = (
 )
 
 # Day offset, time, assignee, customer, service, payment method (None when it is not invoiced)
-PAST_JOBS = (
+PastJob = tuple[int, str, DemoLogin, str, str, str | None]
+PAST_JOBS: tuple[PastJob, ...] = (
+    (-68, "09:00", ELENA, "Corner Café", "Faucet replacement", "card_external"),
+    (-64, "13:30", MARCUS, "Pine Motel", "Leak repair", "bank_transfer"),
+    (-61, "10:00", ELENA, "Lakeside Diner", "Grease trap service", "card_external"),
+    (-57, "08:30", OWNER, "Margaret O'Neill", "Water heater replacement", "cheque"),
+    (-54, "14:00", MARCUS, "Riverside Gym", "Drain clearing", "card_external"),
+    (-50, "09:30", ELENA, "Hillside Clinic", "Backflow inspection", "bank_transfer"),
+    (-47, "11:00", MARCUS, "Maple Street Bakery", "Leak repair", "cash"),
+    (-43, "08:00", OWNER, "Pine Motel", "Expansion tank", "bank_transfer"),
+    (-39, "13:00", ELENA, "Union Garage", "Drain clearing", "card_external"),
     (-34, "09:00", MARCUS, "Harbor Dental", "Backflow inspection", "cheque"),
     (-30, "13:00", ELENA, "Margaret O'Neill", "Toilet repair", "cash"),
     (-27, "08:30", OWNER, "Riverside Gym", "Water heater replacement", "bank_transfer"),

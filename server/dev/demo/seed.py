@@ -2,11 +2,12 @@ from fastapi import FastAPI
 
 from dayrig.services.accounts.sessions import find_user
 from dev.api_client import serve_in_process
-from dev.demo.billing import seed_billing
+from dev.demo.billing import plan_billing, set_up_billing
 from dev.demo.bookings import seed_bookings
 from dev.demo.business import create_demo_business
+from dev.demo.history import seed_history
 from dev.demo.logins import OWNER
-from dev.demo.schedule import seed_schedule
+from dev.demo.schedule import plan_past_jobs, seed_schedule
 from dev.demo.staff import seed_staff
 
 
@@ -17,7 +18,8 @@ def seed_demo_business(app: FastAPI) -> None:
             return
     with serve_in_process(app):
         demo = create_demo_business(app)
-        seed_billing(demo)
+        set_up_billing(demo)
+        seed_history(demo, [*plan_billing(demo), *plan_past_jobs(demo)])
         seed_schedule(demo)
         seed_bookings(demo)
         seed_staff(demo)
