@@ -40,6 +40,8 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
+    # Without the header, iOS keeps API responses in its on-disk URL cache and may reuse them.
+    app.add_middleware(ResponseHeadersMiddleware, headers={"Cache-Control": "no-store"})
     register_error_handlers(app)
 
     app.include_router(api.router)

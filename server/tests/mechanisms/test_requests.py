@@ -38,3 +38,7 @@ def test_unknown_field_is_refused(admin_client):
 
 def test_unknown_api_path_has_error_shape(admin_client):
     assert get_error(admin_client.get("/unknown")) == (404, "not_found")
+
+
+def test_api_response_is_not_cacheable(admin_client):
+    assert admin_client.get("/customers").headers["Cache-Control"] == "no-store"
