@@ -1,8 +1,12 @@
 const axiosNodeBuild = require.resolve("axios");
 
+const [packagePattern, ...pluginPatterns] = require("jest-expo/jest-preset").transformIgnorePatterns;
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // FormatJS ships only ES modules.
+  transformIgnorePatterns: [`${packagePattern}(?!@formatjs)`, ...pluginPatterns],
   testMatch: ["<rootDir>/__tests__/**/*.test.{ts,tsx}"],
   setupFiles: ["<rootDir>/__tests__/support/nativeMocks.js"],
   setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.ts"],

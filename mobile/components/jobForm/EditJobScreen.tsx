@@ -14,7 +14,6 @@ import {
   suggestStart,
   toRecurrenceInput,
   toSlot,
-  toStartValues,
   type ValidJobValues,
 } from "@/components/jobForm/jobForm";
 import { RepeatField } from "@/components/jobForm/RepeatField";
@@ -24,6 +23,7 @@ import { navigateBack } from "@/components/navigation/useCloseScreen";
 import { useOverlapConfirmation } from "@/components/schedule/useOverlapConfirmation";
 import { Banner } from "@/components/ui/Banner";
 import type { JobDetail, JobSlot } from "@/lib/api/schema.generated";
+import { toWallClock } from "@/lib/domain/dates";
 import { isMovable } from "@/lib/domain/schedule";
 import { t } from "@/lib/i18n";
 import { type MemberAccount, useAccount } from "@/lib/queries/account";
@@ -33,7 +33,7 @@ import { showToast } from "@/lib/store/toast";
 const SLOT_FIELD_NAMES = ["isScheduled", "date", "time", "assigneeId"] as const;
 
 function toJobValues(job: JobDetail, { business: { timeZone }, member }: MemberAccount): JobValues {
-  const startValues = job.start ? toStartValues(job.start, timeZone) : suggestStart(timeZone, job.preferredDate);
+  const startValues = job.start ? toWallClock(job.start, timeZone) : suggestStart(timeZone, job.preferredDate);
   const rule = getCurrentRule(job);
   return {
     selection: { customer: job.customer, address: job.address },

@@ -6,20 +6,14 @@ import { CustomerField } from "@/components/customers/CustomerField";
 import type { CustomerSelection } from "@/components/customers/CustomerPicker";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import {
-  jobSchema,
-  suggestStart,
-  toRecurrenceInput,
-  toSlot,
-  toStartValues,
-  type ValidJobValues,
-} from "@/components/jobForm/jobForm";
+import { jobSchema, suggestStart, toRecurrenceInput, toSlot, type ValidJobValues } from "@/components/jobForm/jobForm";
 import { RepeatField } from "@/components/jobForm/RepeatField";
 import { SlotFields } from "@/components/jobForm/SlotFields";
 import { toPricing, toPricingInput } from "@/components/lineItems/pricing";
 import { PricingField } from "@/components/lineItems/PricingField";
 import { navigateBack } from "@/components/navigation/useCloseScreen";
 import { useOverlapConfirmation } from "@/components/schedule/useOverlapConfirmation";
+import { toWallClock } from "@/lib/domain/dates";
 import { DEFAULT_DURATION_MIN } from "@/lib/domain/schedule";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
@@ -43,7 +37,7 @@ export function NewJobScreen({ selection, start = "", assigneeId }: NewJobScreen
       selection,
       title: "",
       isScheduled: true,
-      ...(Number.isNaN(Date.parse(start)) ? suggestStart(timeZone) : toStartValues(start, timeZone)),
+      ...(Number.isNaN(Date.parse(start)) ? suggestStart(timeZone) : toWallClock(start, timeZone)),
       durationMin: DEFAULT_DURATION_MIN,
       assigneeId: assigneeId || member.id,
       repeat: null,

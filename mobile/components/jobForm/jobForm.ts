@@ -7,11 +7,9 @@ import {
   addCalendarDays,
   type CalendarDate,
   getClockTimeAt,
-  type Instant,
-  toCalendarDate,
-  toClockTime,
+  toMinuteOfDay,
   toTimestamp,
-  toZonedDate,
+  toWallClock,
 } from "@/lib/domain/dates";
 import { moveRule, type RecurrenceRule } from "@/lib/domain/recurrence";
 import { WORKDAY_START_MINUTE } from "@/lib/domain/schedule";
@@ -43,17 +41,11 @@ export type JobValues = z.input<typeof jobSchema>;
 export type ValidJobValues = z.output<typeof jobSchema>;
 type StartValues = Pick<JobValues, "date" | "time">;
 
-export function toStartValues(start: Instant, timeZone: string): StartValues {
-  const zonedStart = toZonedDate(start, timeZone);
-  return { date: toCalendarDate(zonedStart), time: toClockTime(zonedStart) };
-}
-
 /** The morning of a future `preferredDate`, or else the next full hour of a working day. */
 export function suggestStart(timeZone: string, preferredDate?: CalendarDate | null): StartValues {
-  const now = toZonedDate(Date.now(), timeZone);
-  const today = toCalendarDate(now);
+  const { date: today, time } = toWallClock(Date.now(), timeZone);
   const morning = getClockTimeAt(WORKDAY_START_MINUTE);
-  const nextHourMinute = (now.getHours() + 1) * 60;
+  const nextHourMinute = (Math.floor(toMinuteOfDay(time) / 60) + 1) * 60;
   if (preferredDate && preferredDate > today) return { date: preferredDate, time: morning };
   if (nextHourMinute > LATEST_SUGGESTED_MINUTE) return { date: addCalendarDays(today, 1), time: morning };
   return { date: today, time: getClockTimeAt(Math.max(nextHourMinute, WORKDAY_START_MINUTE)) };

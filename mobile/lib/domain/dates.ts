@@ -1,4 +1,4 @@
-import { TZDate } from "@date-fns/tz";
+import { TZDate, tzOffset } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
@@ -16,9 +16,16 @@ export type ClockTime = string;
 /** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
 export type Instant = string | number | Date;
 
-/** Returns a Date whose fields read as the wall clock of `timeZone`, whatever the phone's zone is. */
-export function toZonedDate(instant: Instant, timeZone: string): Date {
-  return new TZDate(new Date(instant).getTime(), timeZone);
+/** What the clocks of `timeZone` show at `instant`, whatever the phone's zone is. */
+export function toWallClock(instant: Instant, timeZone: string): { date: CalendarDate; time: ClockTime } {
+  // Offset lookups are slow in the Intl polyfill. This takes one, where formatting a TZDate takes several.
+  const utcDate = new Date(instant);
+  const isoText = new Date(utcDate.getTime() + tzOffset(timeZone, utcDate) * MS_PER_MINUTE).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
+
+export function toMinuteOfDay(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 export function toCalendarDate(date: Date): CalendarDate {
@@ -34,7 +41,7 @@ export function toClockTime(date: Date): ClockTime {
 }
 
 export function getToday(timeZone: string): CalendarDate {
-  return toCalendarDate(toZonedDate(Date.now(), timeZone));
+  return toWallClock(Date.now(), timeZone).date;
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -91,8 +98,7 @@ export function getMinuteOfDay(instantMs: number, day: ZonedDay): number {
   if (day.endMs - day.startMs === MINUTES_PER_DAY * MS_PER_MINUTE) {
     return Math.floor((instantMs - day.startMs) / MS_PER_MINUTE);
   }
-  const zonedDate = toZonedDate(instantMs, day.timeZone);
-  return zonedDate.getHours() * 60 + zonedDate.getMinutes();
+  return toMinuteOfDay(toWallClock(instantMs, day.timeZone).time);
 }
 
 export function getClockTimeAt(minuteOfDay: number): ClockTime {

@@ -8,8 +8,7 @@ import {
   countDaysBetween,
   getToday,
   type Instant,
-  toCalendarDate,
-  toZonedDate,
+  toWallClock,
 } from "@/lib/domain/dates";
 import { createMoneyFormatter, type Currency } from "@/lib/domain/money";
 import { t } from "@/lib/i18n";
@@ -46,21 +45,25 @@ export function createFormatters(region: Region) {
 
   /** The day on which `instant` falls for the business. */
   function toBusinessDate(instant: Instant): CalendarDate {
-    return toCalendarDate(toZonedDate(instant, timeZone));
+    return toWallClock(instant, timeZone).date;
+  }
+
+  function formatClockTime(time: ClockTime): string {
+    return format(parseISO(`2000-01-01T${time}`), timePattern);
   }
 
   function formatTime(instant: Instant): string {
-    return format(toZonedDate(instant, timeZone), timePattern);
+    return formatClockTime(toWallClock(instant, timeZone).time);
   }
 
   return {
     toBusinessDate,
     formatDate,
     formatDay,
+    formatClockTime,
     formatTime,
     formatMoney: createMoneyFormatter(locale.languageTag, region),
     formatLongDate: (date: CalendarDate) => format(parseISO(date), isMonthFirst ? "EEEE, MMMM d" : "EEEE d MMMM"),
-    formatClockTime: (time: ClockTime) => format(parseISO(`2000-01-01T${time}`), timePattern),
     formatDateTime: (instant: Instant) => `${formatDay(toBusinessDate(instant))}, ${formatTime(instant)}`,
     formatPhone(e164Number: string): string {
       const number = parsePhoneNumberFromString(e164Number);

@@ -2,13 +2,13 @@ import type { Board } from "@/components/schedule/board/board";
 import { type Slot, UNSCHEDULED_SLOT } from "@/components/schedule/useMoveJob";
 import type { Workday, Workweek } from "@/components/schedule/useScheduleQuery";
 import type { JobSummary } from "@/lib/api/schema.generated";
-import { type ClockTime, getClockTimeAt, toClockTime, toTimestamp, toZonedDate } from "@/lib/domain/dates";
+import { type ClockTime, getClockTimeAt, toTimestamp, toWallClock } from "@/lib/domain/dates";
 import type { DropTarget } from "@/lib/domain/dragGeometry";
 import { findFreeMinute, SNAP_MINUTES, WORKDAY_START_MINUTE } from "@/lib/domain/schedule";
 
 /** The job's own wall-clock time or, if it has none, the first free time of `workday`. */
 function getDefaultTime(job: JobSummary, { day, segments }: Workday): ClockTime {
-  if (job.start) return toClockTime(toZonedDate(job.start, day.timeZone));
+  if (job.start) return toWallClock(job.start, day.timeZone).time;
   return getClockTimeAt(findFreeMinute(segments, WORKDAY_START_MINUTE, job.durationMin));
 }
 
