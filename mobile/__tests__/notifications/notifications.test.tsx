@@ -79,3 +79,14 @@ test("a tapped push with an unknown target opens the list", async () => {
 
   expect(await screen.findByText("Nothing new")).toBeOnTheScreen();
 });
+
+test("an open sheet does not cover the screen that a tapped push opens", async () => {
+  const device = await renderApp({ user: await createOwner() });
+  await tap("Add");
+  await findControl(/Quick sale/, "menuitem");
+
+  device.push.tapNotification({});
+
+  expect(await screen.findByText("Nothing new")).toBeOnTheScreen();
+  expect(screen.queryByRole("menuitem")).not.toBeOnTheScreen();
+});

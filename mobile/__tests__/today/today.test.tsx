@@ -5,7 +5,9 @@ import { addCalendarDays, getToday, toTimestamp } from "@/lib/domain/dates";
 
 import { TestUser } from "../../../dev/testApi";
 import { createOwner, fillField, findControl, renderApp, SERVER_URL, tap } from "../support/app";
+import { interceptRequests } from "../support/faults";
 import { createOwnJob } from "../support/jobs";
+import { waitForPrefetch } from "../support/offline";
 
 async function openTodayWithJob(customerFields = {}) {
   const owner = await createOwner();
@@ -89,4 +91,22 @@ test("Today moves to the next day at the business's midnight", async () => {
   for (const [, listener] of [...AppState.addEventListener.mock.calls]) listener("active");
 
   expect(await screen.findByText("Next job · in 9 h").finally(() => clock.mockRestore())).toBeOnTheScreen();
+});
+
+test("Today renders from the cache before any request is answered", async () => {
+  const { device } = await openTodayWithJob({ name: "Harbor Dental" });
+  await waitForPrefetch();
+  interceptRequests(() => new Promise(() => undefined));
+
+  await renderApp({ device });
+
+  expect(await findControl(/Harbor Dental/)).toBeOnTheScreen();
+});
+
+test("a screen reader does not reach the tabs behind an open sheet", async () => {
+  await renderApp({ user: await createOwner() });
+
+  await tap("Add");
+
+  await waitFor(() => expect(screen.queryAllByRole("tab")).toHaveLength(0));
 });

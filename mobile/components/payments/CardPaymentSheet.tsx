@@ -75,7 +75,7 @@ export function CardPaymentSheet({ onClose, ...target }: PaymentTarget & { onClo
       {!isReady && <ChargeProgress status={state.status} amountMinor={state.amountMinor} onRetry={retryCharge} />}
       {isReady && state.errorMessage ? <Banner tone="danger" message={state.errorMessage} /> : null}
       {/* The form stays mounted during a charge, so that a decline keeps what was typed. */}
-      <Column gap="lg" aria-hidden={!isReady} style={!isReady && styles.collapsed}>
+      <Column gap="lg" collapsable={false} aria-hidden={!isReady} style={!isReady && styles.collapsed}>
         <QueryBoundary query={payableQuery} skeleton={<RowsSkeleton />}>
           {(payable) => <ChargeForm payable={payable} onCharge={startCharge} />}
         </QueryBoundary>

@@ -5,6 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { Sidebar } from "@/components/navigation/Sidebar";
 import { BackgroundSync } from "@/components/shell/BackgroundSync";
 import { Column } from "@/components/ui/Flex";
+import { useLayerAccessibilityProps } from "@/components/ui/Overlay";
 import { FormattersContext } from "@/lib/hooks/useFormatters";
 import { useLayout } from "@/lib/hooks/useLayout";
 import { createFormatters } from "@/lib/i18n/formatters";
@@ -22,7 +23,7 @@ export function MemberShell({ account, children }: { account: MemberAccount; chi
     <AccountContext value={account}>
       <FormattersContext value={formatters}>
         <Portal.Host>
-          <SafeAreaView edges={["left", "right"]} style={styles.shell}>
+          <SafeAreaView edges={["left", "right"]} style={styles.shell} {...useLayerAccessibilityProps()}>
             {hasSidebar && <Sidebar />}
             <Column fill>{children}</Column>
           </SafeAreaView>

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { Column, Row } from "@/components/ui/Flex";
+import { useLayerAccessibilityProps } from "@/components/ui/Overlay";
 import { ScreenHeader, type ScreenHeaderProps } from "@/components/ui/ScreenHeader";
+import { useToastClearance } from "@/lib/hooks/useToastClearance";
 import { contentColumn, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
@@ -21,8 +23,9 @@ export function Screen({ footer, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footer ? footerHeight : 0);
   return (
-    <View style={styles.screen}>
+    <View style={styles.screen} {...useLayerAccessibilityProps()}>
       <ScreenHeader {...headerProps} />
       <SyncBanner />
       <FooterHeightContext value={footer ? footerHeight : 0}>

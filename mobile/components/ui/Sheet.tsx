@@ -1,15 +1,19 @@
-import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useLayoutEffect } from "react";
+import { Keyboard, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { Modal, Portal } from "react-native-paper";
+import { Portal } from "react-native-paper";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
+import { Overlay } from "@/components/ui/Overlay";
+import { SheetScrollView } from "@/components/ui/SheetScrollView";
 import { Text } from "@/components/ui/Text";
 import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
+import { registerOpenSheet } from "@/lib/store/toast";
 import { FLOATING_SHADOW, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
@@ -30,28 +34,28 @@ export function Sheet({ title, onClose, layout = "form", footer, children }: She
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasSidebar } = useLayout();
+  const isScreenFocused = useIsFocused();
+  const bottomInset = hasSidebar ? 0 : insets.bottom;
+
+  // This runs before the portal mounts its content, so an input with `autoFocus` still gets the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => (isScreenFocused ? registerOpenSheet() : undefined), [isScreenFocused]);
+
+  // A portal draws above the whole stack, so it would cover a screen that a notification or a link opens.
+  if (!isScreenFocused) return null;
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t("common.cancel")}
-        style={styles.modal}
-        contentContainerStyle={styles.container}
-      >
+      <Overlay onDismiss={onClose}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.container, hasSidebar && styles.centered, { paddingTop: insets.top + spacing.xl }]}
+          keyboardVerticalOffset={-bottomInset}
+          style={[styles.container, hasSidebar && styles.centered, { paddingTop: insets.top + spacing.md }]}
         >
           <Animated.View
             role="dialog"
             aria-label={title}
             entering={ENTERING_ANIMATION}
-            style={[
-              styles.sheet,
-              layout === "list" && styles.tallSheet,
-              !hasSidebar && { paddingBottom: insets.bottom },
-            ]}
+            style={[styles.sheet, layout === "list" && styles.tallSheet, { paddingBottom: bottomInset }]}
           >
             <Row style={styles.header}>
               <Column fill>
@@ -64,9 +68,7 @@ export function Sheet({ title, onClose, layout = "form", footer, children }: She
             {layout === "list" ? (
               <View style={styles.list}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
-                {children}
-              </ScrollView>
+              <SheetScrollView contentContainerStyle={styles[layout]}>{children}</SheetScrollView>
             )}
             {footer ? (
               <Row gap="sm" align="stretch" wrap style={styles.footer}>
@@ -75,13 +77,12 @@ export function Sheet({ title, onClose, layout = "form", footer, children }: She
             ) : null}
           </Animated.View>
         </KeyboardAvoidingView>
-      </Modal>
+      </Overlay>
     </Portal>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  modal: { marginTop: 0, marginBottom: 0 },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   centered: { justifyContent: "center" },
   sheet: {
@@ -90,6 +91,8 @@ const useStyles = createStyles((colors) => ({
     maxWidth: 560,
     alignSelf: "center",
     backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     boxShadow: FLOATING_SHADOW,
   },
   tallSheet: { height: 680 },
