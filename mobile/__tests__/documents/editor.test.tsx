@@ -1,4 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import * as listRowModule from "@/components/ui/ListRow";
 
 import { buildLine } from "../../../dev/testApi";
 import { createOwner, fillField, renderApp, tap } from "../support/app";
@@ -103,4 +105,22 @@ test("saving over a colleague's edit asks first", async () => {
   await tap("Save draft");
 
   expect(await screen.findByText("Someone else changed this")).toBeOnTheScreen();
+});
+
+test("typing in a 100-line estimate renders only that row and the total", async () => {
+  const owner = await createOwner();
+  const lineItems = Array.from({ length: 100 }, (_, index) => buildLine(100, { description: `Part ${index}` }));
+  const { id } = await owner.createEstimate({ lineItems });
+  const renderRowSpy = jest.spyOn(listRowModule, "ListRow");
+  await renderApp({ user: owner, path: `/estimates/${id}/edit`, hasLiveUpdates: false });
+  fireEvent.press(await screen.findByText("Part 42"));
+  await screen.findByLabelText("Quantity");
+  renderRowSpy.mockClear();
+
+  await fillField("Quantity", "3");
+  fireEvent.press(screen.getByText("Done"));
+
+  await screen.findByLabelText("Total $102.00");
+  const renderedTitles = renderRowSpy.mock.calls.map(([{ title }]) => title);
+  expect(renderedTitles.filter((title) => title.startsWith("Part"))).toEqual(["Part 42"]);
 });

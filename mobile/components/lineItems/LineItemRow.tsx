@@ -1,5 +1,3 @@
-import { memo } from "react";
-
 import type { LineValues } from "@/components/lineItems/pricing";
 import { Badge } from "@/components/ui/Badge";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
@@ -10,19 +8,13 @@ import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { formatDecimal } from "@/lib/i18n/locale";
 
-interface LineItemRowProps extends Pick<ListRowProps, "leading" | "role" | "aria-checked"> {
+interface LineItemRowProps extends Pick<ListRowProps, "leading" | "role" | "aria-checked" | "onPress"> {
   line: LineValues & { selected?: boolean };
   /** The customer has signed, so an unselected optional line is no longer on offer. */
   isSelectionFinal?: boolean;
-  onPress?: (line: LineValues) => void;
 }
 
-export const LineItemRow = memo(function LineItemRow({
-  line,
-  isSelectionFinal,
-  onPress,
-  ...rowProps
-}: LineItemRowProps) {
+export function LineItemRow({ line, isSelectionFinal, ...rowProps }: LineItemRowProps) {
   const { description, qty, unitPriceMinor, taxable, serviceDate, optional, selected } = line;
   const { formatMoney, formatDate } = useFormatters();
   const total = formatMoney(calculateLineTotal(line));
@@ -46,8 +38,7 @@ export const LineItemRow = memo(function LineItemRow({
           )}
         </>
       }
-      onPress={onPress && (() => onPress(line))}
       {...rowProps}
     />
   );
-});
+}

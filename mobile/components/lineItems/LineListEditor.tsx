@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 
 import { FieldErrorText } from "@/components/forms/FieldFrame";
 import { CatalogPicker, CatalogSuggestions } from "@/components/lineItems/CatalogPicker";
@@ -11,6 +11,16 @@ import { Section } from "@/components/ui/Section";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
 
+interface EditableLineRowProps extends LineValues {
+  lineKey: string;
+  onEdit: (lineKey: string) => void;
+}
+
+// React Hook Form clones every line on a change, so `memo` must compare a line's fields, not its identity.
+const EditableLineRow = memo(function EditableLineRow({ lineKey, onEdit, ...line }: EditableLineRowProps) {
+  return <LineItemRow line={line} onPress={() => onEdit(lineKey)} />;
+});
+
 interface LineListEditorProps {
   lines: EditableLine[];
   allowsOptionalLines?: boolean;
@@ -20,8 +30,9 @@ interface LineListEditorProps {
 
 export function LineListEditor({ lines, allowsOptionalLines, error, onChange }: LineListEditorProps) {
   const picker = useDisclosure();
-  const [editedLine, setEditedLine] = useState<LineValues>();
-  const closeSheet = () => setEditedLine(undefined);
+  const [editedKey, setEditedKey] = useState<string>();
+  const editedLine = lines.find((line) => line.key === editedKey);
+  const closeSheet = () => setEditedKey(undefined);
   const addLine = (values: LineValues) => onChange([...lines, createLine(values)]);
 
   function removeEditedLine() {
@@ -32,8 +43,8 @@ export function LineListEditor({ lines, allowsOptionalLines, error, onChange }: 
   return (
     <Section title={t("lineItems.items")}>
       <RowGroup>
-        {lines.map((line) => (
-          <LineItemRow key={line.key} line={line} onPress={setEditedLine} />
+        {lines.map(({ key, ...values }) => (
+          <EditableLineRow key={key} lineKey={key} onEdit={setEditedKey} {...values} />
         ))}
         <AddRow title={t("lineItems.add")} onPress={picker.open} />
       </RowGroup>
