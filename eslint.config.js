@@ -64,6 +64,8 @@ module.exports = defineConfig([
       "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
     },
   },
+  // Text comes from i18next. A stray literal outside <Text> is an error on a phone, but not in a browser.
+  { files: ["mobile/{app,components,lib}/**/*.tsx"], rules: { "react/jsx-no-literals": "error" } },
   { files: ["mobile/__tests__/**/*.js"], languageOptions: { globals: { jest: "readonly", __dirname: "readonly" } } },
   // Playwright's fixtures take a callback named `use`.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },

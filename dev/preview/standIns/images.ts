@@ -22,4 +22,5 @@ export const browserImages: ImageAdapter = {
     canvas.getContext("2d")?.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
     return { uri: canvas.toDataURL(`image/${format}`, 0.7), name: `image.${format}`, mimeType: `image/${format}` };
   },
+  clearCache: async () => undefined,
 };

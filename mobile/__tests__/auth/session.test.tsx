@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { invalidateAllQueries } from "@/lib/api/queryClient";
+import { signOut } from "@/lib/queries/session";
 
 import { TEST_PASSWORD } from "../../../dev/testApi";
 import { createOwner, fillField, findControl, renderApp, tap } from "../support/app";
@@ -52,4 +53,13 @@ test("a forgotten password sends the reset e-mail", async () => {
   await tap("Send link");
 
   await waitFor(async () => expect(await owner.listSentMessages(owner.email)).toHaveLength(1));
+});
+
+test("the end of a session deletes the downloaded photos", async () => {
+  const device = await renderApp({ user: await createOwner() });
+  await findControl("Today", "tab");
+
+  await signOut();
+
+  expect(device.images.clearCache).toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import NativeFormData from "react-native/Libraries/Network/FormData";
 
 import { nativeFiles } from "@/lib/device/files";
 
@@ -53,4 +54,18 @@ test("downloadAndShare shares nothing after a failed download", async () => {
 
   await expect(nativeFiles.downloadAndShare(EXPORT_URL, HEADERS, "customers.csv")).rejects.toThrow();
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test("the phone's build of axios sends a file part by URI, and leaves the multipart header to React Native", async () => {
+  const request = { onloadend: null, open: jest.fn(), setRequestHeader: jest.fn(), status: 200 };
+  request.send = jest.fn(() => request.onloadend());
+  globalThis.XMLHttpRequest = jest.fn(() => request);
+  globalThis.FormData = NativeFormData;
+  const form = new FormData();
+  await nativeFiles.appendToForm(form, "file", { uri: "file:///a.jpeg", name: "a.jpeg", mimeType: "image/jpeg" });
+
+  await jest.requireActual("axios/dist/browser/axios.cjs").post("/photos", form, { adapter: "xhr" });
+
+  expect(request.send.mock.lastCall[0].getParts()).toMatchObject([{ uri: "file:///a.jpeg", type: "image/jpeg" }]);
+  expect(request.setRequestHeader).not.toHaveBeenCalledWith("Content-Type", expect.anything());
 });

@@ -47,3 +47,9 @@ test.each([
 
   expect(onPress.mock.calls).toEqual(expectedCalls);
 });
+
+test("the map shows Mapbox's logo", () => {
+  renderCanvas();
+
+  expect(screen.getByLabelText("Mapbox")).toBeOnTheScreen();
+});

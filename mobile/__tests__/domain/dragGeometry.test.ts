@@ -70,3 +70,15 @@ test("edge scrolling stops at the end of the content", () => {
 test("picking up a job at an edge does not scroll until it moves", () => {
   expect(calculateEdgeScroll(GEOMETRY, buildPointer(150, 495, { hasMoved: false }), SCROLL, 16)).toEqual(SCROLL);
 });
+
+/** Names what `worklet` captured too early, or captured as a function that cannot run on the UI thread. */
+function listInvalidCaptures(worklet) {
+  return Object.entries(worklet.__closure).flatMap(([name, value]) => {
+    if (typeof value !== "function") return value === undefined ? [name] : [];
+    return value.__workletHash ? listInvalidCaptures(value) : [name];
+  });
+}
+
+test("the compiled worklets call only worklets that were declared before them", () => {
+  expect([findDropTarget, calculateEdgeScroll].flatMap(listInvalidCaptures)).toEqual([]);
+});

@@ -44,6 +44,7 @@ export function createFakeDevice(overrides = {}) {
       pickFromGallery: jest.fn(async () => [SAMPLE_IMAGE]),
       pickFromCamera: jest.fn(async () => [SAMPLE_IMAGE]),
       resize: jest.fn(async ({ uri }) => ({ uri, name: "image.png", mimeType: "image/png" })),
+      clearCache: jest.fn(async () => undefined),
     },
     pdf: { share: jest.fn(async () => undefined) },
     system: {

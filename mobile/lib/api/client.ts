@@ -42,11 +42,7 @@ function createMethod<M extends Method>(method: M) {
         API_PREFIX + path.replace(/\{(\w+)\}/g, (_match, name: string) => encodeURIComponent(String(pathValues[name]))),
       params: query,
       data: body,
-      headers: {
-        "Idempotency-Key": idempotencyKey,
-        // Without it, axios labels the body as URL-encoded, which Android's networking rejects.
-        ...(body instanceof FormData && { "Content-Type": "multipart/form-data" }),
-      },
+      headers: { "Idempotency-Key": idempotencyKey },
       ...(body instanceof FormData && { timeout: UPLOAD_TIMEOUT_MS }),
       ...config,
     });

@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -20,6 +21,8 @@ export interface ImageAdapter {
   pickFromGallery(selectionLimit: number): Promise<SourceImage[]>;
   pickFromCamera(): Promise<SourceImage[]>;
   resize(image: SourceImage, encoding: ImageEncoding): Promise<LocalFile>;
+  /** Deletes downloaded images, which are cached by URL alone, whoever's token fetched them. */
+  clearCache(): Promise<unknown>;
 }
 
 export const nativeImages: ImageAdapter = {
@@ -42,4 +45,5 @@ export const nativeImages: ImageAdapter = {
     const saved = await image.saveAsync({ format: format === "png" ? SaveFormat.PNG : SaveFormat.JPEG, compress: 0.8 });
     return { uri: saved.uri, name: `image.${format}`, mimeType: `image/${format}` };
   },
+  clearCache: () => Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]),
 };

@@ -1,9 +1,12 @@
 import Constants from "expo-constants";
 import { type ComponentType, type ReactElement, useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Image, Platform, StyleSheet } from "react-native";
 import MapView, { Marker, UrlTile } from "react-native-maps";
 
 import type { Coordinates, Region } from "@/lib/domain/geo";
+
+// Mapbox's terms require its unaltered logo on the map. This is the one in its mapbox-gl package.
+const MAPBOX_LOGO = require("@/assets/mapbox-logo.png");
 
 export interface MapMarker {
   /** Must change with the look of `view`, because Android draws a marker as a bitmap. */
@@ -51,35 +54,38 @@ function NativeMapCanvas({ region, markers, isDark, onPress }: MapCanvasProps) {
   }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
-    <MapView
-      ref={mapRef}
-      initialRegion={region}
-      // Android hides its own tiles by `mapType`, and iOS by `shouldReplaceMapContent`.
-      mapType={Platform.OS === "android" ? "none" : "standard"}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      onMapReady={() => setIsReady(true)}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== "marker-press") onPress(nativeEvent.coordinate);
-      }}
-      style={StyleSheet.absoluteFill}
-    >
-      <UrlTile urlTemplate={getTileUrlTemplate(isDark)} shouldReplaceMapContent />
-      {markers.map((marker) => (
-        <Marker
-          key={marker.key}
-          coordinate={marker.coordinates}
-          accessibilityLabel={marker.label}
-          anchor={{ x: 0.5, y: 0.5 }}
-          stopPropagation
-          onPress={marker.onPress}
-        >
-          {marker.view}
-        </Marker>
-      ))}
-    </MapView>
+    <>
+      <MapView
+        ref={mapRef}
+        initialRegion={region}
+        // Android hides its own tiles by `mapType`, and iOS by `shouldReplaceMapContent`.
+        mapType={Platform.OS === "android" ? "none" : "standard"}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        onMapReady={() => setIsReady(true)}
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== "marker-press") onPress(nativeEvent.coordinate);
+        }}
+        style={StyleSheet.absoluteFill}
+      >
+        <UrlTile urlTemplate={getTileUrlTemplate(isDark)} shouldReplaceMapContent />
+        {markers.map((marker) => (
+          <Marker
+            key={marker.key}
+            coordinate={marker.coordinates}
+            accessibilityLabel={marker.label}
+            anchor={{ x: 0.5, y: 0.5 }}
+            stopPropagation
+            onPress={marker.onPress}
+          >
+            {marker.view}
+          </Marker>
+        ))}
+      </MapView>
+      <Image source={MAPBOX_LOGO} accessible aria-label="Mapbox" style={styles.logo} />
+    </>
   );
 }
 
@@ -96,3 +102,6 @@ export const nativeMap: MapAdapter = {
   ],
   Canvas: NativeMapCanvas,
 };
+
+// Apple and Google draw their own logos in the bottom left corner.
+const styles = StyleSheet.create({ logo: { position: "absolute", top: 8, left: 8, width: 88, height: 23 } });

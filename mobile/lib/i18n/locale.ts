@@ -1,5 +1,8 @@
 import { getCalendars, getLocales } from "expo-localization";
 
+// Xiaomi phones report a free-form system property as the region, and Intl throws on a malformed language tag.
+const REGION_SUBTAG_PATTERN = /^([A-Z]{2}|\d{3})$/;
+
 export interface PhoneLocale {
   /** English, with the conventions of the phone's region. */
   languageTag: string;
@@ -12,7 +15,7 @@ export interface PhoneLocale {
 export function getPhoneLocale(): PhoneLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
-  const country = locale.regionCode ?? "US";
+  const country = locale.regionCode?.match(REGION_SUBTAG_PATTERN)?.[0] ?? "US";
   return {
     languageTag: `en-${country}`,
     country,

@@ -1,3 +1,4 @@
+import { getDevice } from "@/lib/device/device";
 import { closeDrafts, deleteDraft, openDrafts, useDrafts } from "@/lib/offline/drafts";
 import { closePersistedCache, openPersistedCache } from "@/lib/offline/persistedCache";
 import { startReplay } from "@/lib/offline/replay";
@@ -43,6 +44,7 @@ export function closeMemberData({ deletesCache = false } = {}): void {
   closeWriteQueue();
   closeDrafts();
   closePersistedCache({ deletesEntries: deletesCache });
+  if (deletesCache) void getDevice().images.clearCache();
 }
 
 /** Deletes the open member's queued writes, their photos and the drafts. */
