@@ -1,8 +1,10 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, joinedload
@@ -43,8 +45,13 @@ def find_active_member(session: Session, user_id: UUID) -> Member | None:
     return session.scalar(select(Member).where(Member.user_id == user_id, Member.active))
 
 
-def load_signing_key(session: Session) -> jwt.Key:
-    return jwt.Key.load(get_settings(session).secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def get_signing_key(session: Session) -> jwt.Key:
+    return load_signing_key(get_settings(session).secret_key)
 
 
 def start_session(session: Session, user: User) -> SessionToken:
@@ -52,7 +59,7 @@ def start_session(session: Session, user: User) -> SessionToken:
     session.add(auth_session)
     session.flush()
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return SessionToken(token=jwt.encode(claims, load_signing_key(session), TOKEN_ALGORITHM))
+    return SessionToken(token=jwt.encode(claims, get_signing_key(session), TOKEN_ALGORITHM))
 
 
 def create_user(session: Session, credentials: SignUpInput) -> User:
@@ -91,7 +98,7 @@ def sign_out(session: Session, identity: Identity) -> None:
 def authenticate_token(session: Session, token: str) -> Identity:
     """Check the signature of `token`, its stored session and the membership, in one query."""
     try:
-        claims = jwt.decode(token, load_signing_key(session), [TOKEN_ALGORITHM], options={"require": ["exp", "sid"]})
+        claims = jwt.decode(token, get_signing_key(session), [TOKEN_ALGORITHM], options={"require": ["exp", "sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError() from error
 

@@ -2,7 +2,7 @@ from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from dayrig.domain.search import normalize_search_text
 from dayrig.models.customer import Address, Customer
@@ -23,6 +23,7 @@ SUMMARY_COLUMNS = (
     Customer.notes,
     Customer.messages_opted_out,
 )
+ADDRESSES_LOADER = joinedload(Customer.all_addresses)
 ADDRESSES_STATEMENT = (
     select(Address.customer_id, Address.id, Address.line, Address.access_notes, Address.lat, Address.lng)
     .where(Address.customer_id == any_(bindparam("customer_ids", type_=ARRAY(Uuid))), ~Address.archived)
@@ -31,7 +32,7 @@ ADDRESSES_STATEMENT = (
 
 
 def get_customer(session: Session, member: Member, customer_id: UUID) -> Customer:
-    return get_record(session, select_visible_customers(member), customer_id)
+    return get_record(session, select_visible_customers(member).options(ADDRESSES_LOADER), customer_id)
 
 
 def load_addresses(session: Session, customer_ids: list[UUID]) -> defaultdict[UUID, list[AnyRow]]:
