@@ -103,11 +103,15 @@ def run_redis_server(port: int | None = None) -> Iterator[ServerProcess]:
 
 @contextmanager
 def run_api_server(
-    environment: Environment, *uvicorn_options: str, port: int | None = None, stdout: IO[bytes] | None = None
+    environment: Environment,
+    *uvicorn_options: str,
+    port: int | None = None,
+    stdout: IO[bytes] | None = None,
+    python_path: str = sys.executable,
 ) -> Iterator[ServerProcess]:
     port = port or find_free_port()
     url = f"http://127.0.0.1:{port}"
-    command = [sys.executable, "-m", "uvicorn", "dayrig.main:app", "--host", "127.0.0.1", "--port", str(port)]
+    command = [python_path, "-m", "uvicorn", "dayrig.main:app", "--host", "127.0.0.1", "--port", str(port)]
     environment = environment | {"PUBLIC_URL": f"https://127.0.0.1:{port}"}
     with run_process([*command, "--no-access-log", *uvicorn_options], environment, stdout) as process:
         wait_for_port(process, port)
