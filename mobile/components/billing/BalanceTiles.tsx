@@ -1,5 +1,4 @@
-import { Row } from "@/components/ui/Flex";
-import { StatTile } from "@/components/ui/StatTile";
+import { StatTiles } from "@/components/ui/StatTiles";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { useOpenBalancesQuery } from "@/lib/queries/invoices";
@@ -8,20 +7,22 @@ export function BalanceTiles({ onSelect }: { onSelect: (filter: "open" | "overdu
   const { formatMoney } = useFormatters();
   const { data: balances } = useOpenBalancesQuery();
   return (
-    <Row gap="sm" align="stretch" wrap>
-      <StatTile
-        label={t("billing.outstanding")}
-        value={balances ? formatMoney(balances.outstandingMinor) : "–"}
-        detail={balances ? t("billing.invoiceCount", { count: balances.outstandingCount }) : " "}
-        onPress={() => onSelect("open")}
-      />
-      <StatTile
-        label={t("billing.overdue")}
-        value={balances ? formatMoney(balances.overdueMinor) : "–"}
-        detail={balances ? t("billing.invoiceCount", { count: balances.overdueCount }) : " "}
-        accentColor={balances?.overdueCount ? "danger" : "emphasis"}
-        onPress={() => onSelect("overdue")}
-      />
-    </Row>
+    <StatTiles
+      stats={[
+        {
+          label: t("billing.outstanding"),
+          value: balances ? formatMoney(balances.outstandingMinor) : "–",
+          detail: balances ? t("billing.invoiceCount", { count: balances.outstandingCount }) : " ",
+          onPress: () => onSelect("open"),
+        },
+        {
+          label: t("billing.overdue"),
+          value: balances ? formatMoney(balances.overdueMinor) : "–",
+          detail: balances ? t("billing.invoiceCount", { count: balances.overdueCount }) : " ",
+          accentColor: balances?.overdueCount ? "danger" : "emphasis",
+          onPress: () => onSelect("overdue"),
+        },
+      ]}
+    />
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { CheckoutStepSheet } from "@/components/checkout/CheckoutStepSheet";
 import {
@@ -30,6 +29,8 @@ function CheckoutMethods({ job, dueMinor, onSelect }: CheckoutMethodsProps) {
   const { formatMoney } = useFormatters();
   const paymentMethods = usePaymentMethods();
   const [runningMethod, setRunningMethod] = useState<CheckoutMethod>();
+  // An invoice can cover several jobs.
+  const subject = job.invoice ? t("documents.invoices.numbered", { number: job.invoice.number }) : job.title;
 
   function selectMethod(method: CheckoutMethod) {
     setRunningMethod(method);
@@ -41,16 +42,15 @@ function CheckoutMethods({ job, dueMinor, onSelect }: CheckoutMethodsProps) {
       <Section title={title}>
         <Row gap="sm" align="stretch" wrap>
           {methods.map((method) => (
-            <View key={method} style={styles.cell}>
-              <Button
-                fill
-                label={t(`payments.checkout.methods.${method}.action`)}
-                icon={METHOD_ICONS[method]}
-                disabled={runningMethod !== undefined && runningMethod !== method}
-                needsConnection
-                onPress={() => selectMethod(method)}
-              />
-            </View>
+            <Button
+              key={method}
+              fill
+              label={t(`payments.checkout.methods.${method}.action`)}
+              icon={METHOD_ICONS[method]}
+              disabled={runningMethod !== undefined && runningMethod !== method}
+              needsConnection
+              onPress={() => selectMethod(method)}
+            />
           ))}
         </Row>
       </Section>
@@ -62,7 +62,7 @@ function CheckoutMethods({ job, dueMinor, onSelect }: CheckoutMethodsProps) {
       <SummaryPanel
         label={t("billing.invoice.balanceDue")}
         amount={formatMoney(dueMinor)}
-        detail={joinDetails(job.customer.name, job.title)}
+        detail={joinDetails(job.customer.name, subject)}
       />
       {dueMinor > 0 && renderSection(t("payments.checkout.payNow"), paymentMethods)}
       {renderSection(t("payments.checkout.sendInvoice"), listDeliveryMethods(job.customer))}
@@ -86,5 +86,3 @@ export function CheckoutSheet({ job, onClose }: { job: JobDetail; onClose: () =>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: "44%" } });

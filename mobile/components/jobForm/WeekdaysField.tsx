@@ -1,16 +1,19 @@
 import { type Control, useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
 
 import { FieldFrame } from "@/components/forms/FieldFrame";
 import type { CustomRepeatValues } from "@/components/jobForm/customRepeatForm";
 import { formatWeekday } from "@/components/jobForm/describeRecurrence";
 import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export function WeekdaysField({ control }: { control: Control<CustomRepeatValues> }) {
   const { field, fieldState } = useController({ control, name: "weekdays" });
+  const { isCompact } = useLayout();
   const isSelected = (weekday: number) => field.value.includes(weekday);
 
   function toggleWeekday(toggledWeekday: number) {
@@ -19,7 +22,7 @@ export function WeekdaysField({ control }: { control: Control<CustomRepeatValues
 
   return (
     <FieldFrame label={t("jobForm.repeat.on")} error={fieldState.error?.message}>
-      <Row gap="xs" wrap>
+      <Row wrap style={styles.row}>
         {ISO_WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
@@ -28,6 +31,7 @@ export function WeekdaysField({ control }: { control: Control<CustomRepeatValues
             aria-checked={isSelected(weekday)}
             label={formatWeekday(weekday, "narrow")}
             isSelected={isSelected(weekday)}
+            style={isCompact ? styles.quarterRow : styles.seventhRow}
             onPress={() => toggleWeekday(weekday)}
           />
         ))}
@@ -35,3 +39,9 @@ export function WeekdaysField({ control }: { control: Control<CustomRepeatValues
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 3 },
+  seventhRow: { flex: 1, paddingHorizontal: 0 },
+  quarterRow: { flexGrow: 1, flexBasis: "22%" },
+});

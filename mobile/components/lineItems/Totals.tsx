@@ -33,7 +33,9 @@ export function TotalsBreakdown({ totals, hasTotalLine }: TotalsBreakdownProps) 
   const { subtotalMinor, discountMinor, taxRatePct, taxMinor, totalMinor } = totals;
   return (
     <Column gap="xs" style={useStyles().breakdown}>
-      <AmountLine label={t("lineItems.items")} amountMinor={subtotalMinor + discountMinor} />
+      {(discountMinor > 0 || taxMinor > 0) && (
+        <AmountLine label={t("lineItems.items")} amountMinor={subtotalMinor + discountMinor} />
+      )}
       {discountMinor > 0 && <AmountLine label={t("lineItems.discount")} amountMinor={-discountMinor} />}
       {taxMinor > 0 && (
         <AmountLine label={t("lineItems.tax", { rate: formatDecimal(taxRatePct) })} amountMinor={taxMinor} />

@@ -52,11 +52,12 @@ const useStyles = createStyles((colors) => ({
   indicator: { position: "absolute", top: -1, width: 28, height: 3, backgroundColor: colors.primary },
   badge: {
     position: "absolute",
-    top: 2,
-    right: 4,
+    top: 5,
+    left: "50%",
+    marginLeft: 10,
     minWidth: 16,
     paddingHorizontal: 3,
     backgroundColor: colors.danger,
   },
-  label: { fontSize: 11.5, letterSpacing: -0.1 },
+  label: { fontSize: 11, letterSpacing: -0.1 },
 }));

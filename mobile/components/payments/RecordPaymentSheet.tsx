@@ -54,6 +54,7 @@ export function RecordPaymentSheet({
         control={form.control}
         name="method"
         label={t("payments.method")}
+        layout="grid"
         choices={RECORDED_METHODS.map((value) => ({ value, label: t(`statuses.paymentMethod.${value}`) }))}
       />
       <AmountField control={form.control} name="amountMinor" dueMinor={dueMinor} />

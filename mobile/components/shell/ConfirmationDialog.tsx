@@ -1,7 +1,9 @@
-import { Dialog } from "react-native-paper";
+import { useEffect } from "react";
+import { Keyboard, ScrollView } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/Flex";
+import { Overlay } from "@/components/ui/Overlay";
 import { Text } from "@/components/ui/Text";
 import { t } from "@/lib/i18n";
 import { resolveConfirmation, useConfirmation } from "@/lib/store/confirmation";
@@ -11,36 +13,43 @@ import { createStyles } from "@/lib/theme/theme";
 export function ConfirmationDialog() {
   const styles = useStyles();
   const { confirmation } = useConfirmation();
+  useEffect(() => {
+    if (confirmation) Keyboard.dismiss();
+  }, [confirmation]);
   if (!confirmation) return null;
 
   const { title, message, confirmLabel, cancelLabel = t("common.cancel"), isDestructive } = confirmation;
   return (
-    <Dialog visible onDismiss={() => resolveConfirmation(false)} style={styles.dialog}>
-      <Column role="alertdialog" aria-label={title} gap="xl" style={styles.content}>
-        <Column gap="sm">
-          <Text variant="header" role="heading">
-            {title}
-          </Text>
-          <Text color="secondaryText">{message}</Text>
+    <Overlay onDismiss={() => resolveConfirmation(false)}>
+      <ScrollView bounces={false} style={styles.dialog}>
+        <Column role="alertdialog" aria-label={title} gap="xl" style={styles.content}>
+          <Column gap="sm">
+            <Text variant="header" role="heading">
+              {title}
+            </Text>
+            <Text color="secondaryText">{message}</Text>
+          </Column>
+          <Row gap="sm" align="stretch" wrap>
+            <Button fill label={cancelLabel} onPress={() => resolveConfirmation(false)} />
+            <Button
+              fill
+              label={confirmLabel}
+              variant={isDestructive ? "destructive" : "primary"}
+              onPress={() => resolveConfirmation(true)}
+            />
+          </Row>
         </Column>
-        <Row gap="sm" wrap>
-          <Button fill label={cancelLabel} onPress={() => resolveConfirmation(false)} />
-          <Button
-            fill
-            label={confirmLabel}
-            variant={isDestructive ? "destructive" : "primary"}
-            onPress={() => resolveConfirmation(true)}
-          />
-        </Row>
-      </Column>
-    </Dialog>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const useStyles = createStyles((colors) => ({
   dialog: {
+    flexGrow: 0,
     width: "90%",
     maxWidth: 420,
+    maxHeight: "80%",
     alignSelf: "center",
     backgroundColor: colors.surface,
     borderWidth: 1,

@@ -13,13 +13,13 @@ import { createStyles } from "@/lib/theme/theme";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears the tab bar and the action bar.
-const BOTTOM_OFFSET = 84;
+// Clears the tab bar.
+const MIN_BOTTOM_OFFSET = 72;
 
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast } = useToast();
+  const { toast, footers, openSheetCount } = useToast();
 
   useEffect(() => {
     if (!toast) return;
@@ -30,6 +30,8 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, isError, action } = toast;
+  const bottom = Math.max(insets.bottom + MIN_BOTTOM_OFFSET, ...footers.map(({ height }) => height)) + spacing.md;
+  const isAtTop = openSheetCount > 0;
 
   function runAction() {
     dismissToast();
@@ -38,7 +40,11 @@ export function ToastHost() {
 
   // Only the action takes touches, so a toast never blocks what is under it.
   return (
-    <KeyboardStickyView style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      testID="toast-host"
+      enabled={!isAtTop}
+      style={[styles.host, isAtTop ? { top: insets.top + spacing.xs } : { bottom }]}
+    >
       <View role="status" style={styles.toast}>
         <Row fill gap="md" style={styles.message}>
           <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "onPanelDanger" : "primary"} />

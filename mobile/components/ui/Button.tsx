@@ -9,8 +9,10 @@ import { useIsOnline } from "@/lib/hooks/useIsOnline";
 import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import type { ColorName } from "@/lib/theme/colors";
-import { CONTROL_HEIGHT, spacing } from "@/lib/theme/metrics";
+import { CONTROL_HEIGHT, halfRow, spacing, wholeRow } from "@/lib/theme/metrics";
 import { createStyles, useColors } from "@/lib/theme/theme";
+
+const MAX_HALF_ROW_FONT_SCALE = 1.4;
 
 const LABEL_COLORS = {
   primary: "onPrimary",
@@ -29,25 +31,26 @@ interface ButtonProps {
   disabled?: boolean;
   /** Disables the button, and says why, while the phone is offline. */
   needsConnection?: boolean;
-  /** Shares the width of a row with its siblings. */
+  /** Shares a line of a wrapping row equally with one sibling. */
   fill?: boolean;
 }
 
 export function Button({ label, onPress, variant = "secondary", icon, disabled, needsConnection, fill }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
-  const { isCompact } = useLayout();
+  const { isCompact, fontScale } = useLayout();
   const { run, isPending } = useAction(onPress);
   const lacksConnection = !useIsOnline() && needsConnection;
   const isDisabled = disabled || lacksConnection;
   const color = isDisabled ? "neutral" : LABEL_COLORS[variant];
+  const fillStyle = [styles.fill, fontScale > MAX_HALF_ROW_FONT_SCALE ? wholeRow : halfRow];
 
   return (
     <Touchable
       onPress={run}
       disabled={isDisabled}
       aria-busy={isPending}
-      style={[styles.button, isDisabled ? styles.disabled : styles[variant], fill && styles.fill]}
+      style={[styles.button, isDisabled ? styles.disabled : styles[variant], fill && fillStyle]}
     >
       {isPending && <ActivityIndicator size={18} color={colors[color]} aria-hidden />}
       {icon && !isPending && !(fill && isCompact) && <Icon name={icon} color={color} />}
@@ -76,11 +79,10 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderWidth: 1,
   },
-  // Two buttons are equally wide unless a label needs more.
-  fill: { flexGrow: 1, flexShrink: 1, minWidth: "44%" },
+  fill: { flexShrink: 1, paddingHorizontal: 2 },
   labels: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
-  secondary: { borderColor: colors.outline },
+  secondary: { backgroundColor: colors.surface, borderColor: colors.outline },
   subtle: { backgroundColor: colors.surface, borderColor: colors.divider },
   onPanel: { borderColor: colors.onPanelSecondary },
   destructive: { backgroundColor: colors.danger, borderColor: colors.danger },

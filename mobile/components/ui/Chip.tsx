@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { type AccessibilityProps, ScrollView } from "react-native";
+import { type AccessibilityProps, ScrollView, type ViewStyle } from "react-native";
 
 import { Row } from "@/components/ui/Flex";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Action } from "@/lib/hooks/useAction";
-import { MIN_TOUCH_SIZE, spacing } from "@/lib/theme/metrics";
+import { halfRow, MIN_TOUCH_SIZE, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
 interface ChipProps extends AccessibilityProps {
@@ -14,13 +14,13 @@ interface ChipProps extends AccessibilityProps {
   onPress: Action;
   icon?: IconName;
   isSelected?: boolean;
-  fill?: boolean;
+  style?: ViewStyle;
 }
 
-export function Chip({ label, icon, isSelected, fill, ...props }: ChipProps) {
+export function Chip({ label, icon, isSelected, style, ...props }: ChipProps) {
   const styles = useStyles();
   return (
-    <Touchable style={[styles.chip, isSelected && styles.selected, fill && styles.fill]} {...props}>
+    <Touchable style={[styles.chip, isSelected && styles.selected, style]} {...props}>
       {icon && <Icon name={icon} size={16} />}
       <Text variant="label" color={isSelected === false ? "secondaryText" : "text"} numberOfLines={1}>
         {label}
@@ -45,6 +45,13 @@ export function ChipScroller({ children }: { children: ReactNode }) {
   );
 }
 
+const CHIP_STYLES_BY_LAYOUT = {
+  segmented: { flex: 1, paddingHorizontal: spacing.xs },
+  grid: halfRow,
+  wrap: { flexGrow: 1 },
+  scroll: {},
+} satisfies Record<string, ViewStyle>;
+
 export interface Choice<T> {
   value: T;
   label: string;
@@ -54,8 +61,8 @@ export interface ChoiceGroupProps<T> {
   choices: Choice<T>[];
   value: T | null;
   onChange: (value: T) => void;
-  /** `segmented` shares the width equally. */
-  layout?: "segmented" | "scroll" | "wrap";
+  /** `segmented` is one line of equal widths, and `grid` is two equal columns. */
+  layout?: keyof typeof CHIP_STYLES_BY_LAYOUT;
 }
 
 export function ChoiceGroup<T>({ choices, value, onChange, layout = "segmented" }: ChoiceGroupProps<T>) {
@@ -66,12 +73,12 @@ export function ChoiceGroup<T>({ choices, value, onChange, layout = "segmented" 
       aria-checked={choice.value === value}
       label={choice.label}
       isSelected={choice.value === value}
-      fill={layout === "segmented"}
+      style={CHIP_STYLES_BY_LAYOUT[layout]}
       onPress={() => onChange(choice.value)}
     />
   ));
   const group = (
-    <Row role="radiogroup" gap="sm" wrap={layout === "wrap"}>
+    <Row role="radiogroup" gap="sm" wrap={layout === "wrap" || layout === "grid"}>
       {chips}
     </Row>
   );
@@ -92,7 +99,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.divider,
   },
   selected: { backgroundColor: colors.accentTint, borderColor: colors.primary },
-  fill: { flex: 1, paddingHorizontal: spacing.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -2,17 +2,21 @@ import type { ReactNode } from "react";
 import { type AccessibilityProps, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
-import { Column } from "@/components/ui/Flex";
+import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { type Action, useAction } from "@/lib/hooks/useAction";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import type { ColorName } from "@/lib/theme/colors";
 import { CONTROL_HEIGHT, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 import type { TextVariant } from "@/lib/theme/typography";
+
+/** If `trailing` leaves the text less than this, it moves to a line of its own. */
+const MIN_TEXT_WIDTH = 96;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -48,24 +52,28 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const { isCompact, fontScale } = useLayout();
   const { run, isPending } = useAction(onPress);
   const lacksConnection = !useIsOnline() && needsConnection;
   const isDisabled = disabled || lacksConnection;
   const secondaryText = lacksConnection ? t("common.needsConnection") : subtitle;
+  const hasRoomForChevron = !(isCompact && leading);
 
   const content = (
     <>
       {leading}
-      <Column fill>
-        <Text variant={titleVariant} color={isDisabled ? "secondaryText" : titleColor}>
-          {title}
-        </Text>
-        {secondaryText ? <Text variant="secondary">{secondaryText}</Text> : null}
-        {children}
-      </Column>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      <Row fill wrap style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant={titleVariant} color={isDisabled ? "secondaryText" : titleColor}>
+            {title}
+          </Text>
+          {secondaryText ? <Text variant="secondary">{secondaryText}</Text> : null}
+          {children}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Row>
       {isPending && <ActivityIndicator size={18} aria-hidden />}
-      {hasChevron && !isPending && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+      {hasChevron && hasRoomForChevron && !isPending && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>
   );
 
@@ -85,12 +93,7 @@ export function ListRow({
 /** A label with its current value. With `onPress`, a tap edits the value. */
 export function ValueRow({ value, ...props }: ListRowProps & { value: string }) {
   const trailing = (
-    <Text
-      variant={value ? "rowTitle" : "body"}
-      color={value ? "text" : "secondaryText"}
-      align="right"
-      numberOfLines={2}
-    >
+    <Text variant={value ? "rowTitle" : "body"} color={value ? "text" : "secondaryText"} numberOfLines={2}>
       {value || t("common.none")}
     </Text>
   );
@@ -114,5 +117,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   selected: { backgroundColor: colors.accentTint },
-  trailing: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
+  body: { columnGap: spacing.md, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+  trailing: { alignItems: "flex-end", gap: 2, maxWidth: "100%" },
 }));

@@ -68,7 +68,7 @@ export function QueryList<T extends { id: string }>({
       keyboardDismissMode="on-drag"
       // A new first row must come into view rather than be added above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: spacing.xl + insets.bottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: spacing.xl + insets.bottom }}
       ListHeaderComponent={
         <Column gap="md" style={[styles.column, header ? styles.header : null]}>
           <RefreshFailure query={query} />
@@ -76,7 +76,7 @@ export function QueryList<T extends { id: string }>({
         </Column>
       }
       ListEmptyComponent={
-        <View style={[styles.column, styles.sectionStart]}>
+        <View style={[styles.column, styles.sectionStart, styles.placeholder]}>
           {query.data ? emptyState : <QueryFallback query={query} skeleton={<RowsSkeleton />} />}
         </View>
       }
@@ -89,6 +89,7 @@ const useStyles = createStyles((colors) => ({
   column: { ...contentColumn, paddingHorizontal: spacing.lg },
   header: { paddingTop: spacing.lg },
   sectionStart: { paddingTop: spacing.md },
+  placeholder: { flexGrow: 1 },
   row: { backgroundColor: colors.surface, borderWidth: 1, borderTopWidth: 0, borderColor: colors.divider },
   firstRow: { borderTopWidth: 1 },
 }));

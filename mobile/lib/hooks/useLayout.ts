@@ -5,9 +5,10 @@ interface Layout {
   isCompact: boolean;
   hasSidebar: boolean;
   hasDetailPane: boolean;
+  fontScale: number;
 }
 
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
-  return { isCompact: width / fontScale < 350, hasSidebar: width >= 768, hasDetailPane: width >= 1000 };
+  return { isCompact: width / fontScale < 350, hasSidebar: width >= 768, hasDetailPane: width >= 1000, fontScale };
 }

@@ -6,7 +6,18 @@ interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface Footer {
+  height: number;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** What a toast must not cover. */
+  footers: Footer[];
+  openSheetCount: number;
+}
+
+export const useToast = create<ToastState>(() => ({ toast: null, footers: [], openSheetCount: 0 }));
 
 export function showToast(message: string, options: Omit<Toast, "message"> = {}): void {
   useToast.setState({ toast: { message, ...options } });
@@ -14,4 +25,16 @@ export function showToast(message: string, options: Omit<Toast, "message"> = {})
 
 export function dismissToast(): void {
   useToast.setState({ toast: null });
+}
+
+/** Returns the function that unregisters `footer`. */
+export function registerFooter(footer: Footer): () => void {
+  useToast.setState(({ footers }) => ({ footers: [...footers, footer] }));
+  return () => useToast.setState(({ footers }) => ({ footers: footers.filter((other) => other !== footer) }));
+}
+
+/** Returns the function that unregisters the sheet. */
+export function registerOpenSheet(): () => void {
+  useToast.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
+  return () => useToast.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
 }

@@ -10,3 +10,7 @@ export const FLOATING_SHADOW = "0 6px 16px rgba(0, 0, 0, 0.25)";
 
 /** Keeps content readable on a tablet. */
 export const contentColumn = { width: "100%", maxWidth: 900, alignSelf: "center" } satisfies ViewStyle;
+
+/** In a wrapping row, two such children share a line equally, and a last one fills its own. */
+export const halfRow = { flexGrow: 1, flexBasis: "40%" } satisfies ViewStyle;
+export const wholeRow = { flexBasis: "100%" } satisfies ViewStyle;

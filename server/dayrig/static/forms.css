@@ -115,6 +115,10 @@ button {
   flex: 1;
 }
 
+.button-row > .button {
+  padding-inline: 8px;
+}
+
 @media (max-width: 42rem) {
   html:has(.action-bar) {
     padding-bottom: 88px;

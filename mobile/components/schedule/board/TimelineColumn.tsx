@@ -35,12 +35,13 @@ export const TimelineColumn = memo(function TimelineColumn(props: TimelineColumn
         const top = (block.startMinute / 60) * hourHeight;
         const height = (block.bottomMinute / 60) * hourHeight - top;
         const widthPct = 100 / block.laneCount;
+        const isNarrow = block.laneCount > (detail === "all" ? 3 : 1);
         return (
           <View
             key={block.job.id}
             style={[styles.block, { top, height, left: `${block.laneIndex * widthPct}%`, width: `${widthPct}%` }]}
           >
-            <JobBlock segment={block} height={height} detail={detail} />
+            <JobBlock segment={block} height={height} detail={isNarrow ? "none" : detail} />
           </View>
         );
       })}
