@@ -24,7 +24,7 @@ test("a job from scheduled to completed", async ({ app, page, owner }) => {
   await app.tap("More actions");
   await captureScreen(page, "job/menu");
   await app.tap("Close");
-  await app.tap("Add item");
+  await app.tap("Edit items");
   await captureScreen(page, "job/items");
   await app.tap("Back");
   await app.tap("Text an arrival time");

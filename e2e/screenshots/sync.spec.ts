@@ -98,7 +98,7 @@ test("search", async ({ app, page }) => {
   await captureScreen(page, "search/prompt");
 
   const searchInput = app.findControl("Search", "searchbox");
-  await searchInput.fill("#3");
+  await searchInput.fill("#1050");
   await expect(app.findText("Invoices")).toBeVisible();
   await captureScreen(page, "search/documents");
   await searchInput.fill("zebra");
