@@ -21,6 +21,12 @@ def test_dry_run_counts_and_stores_nothing(admin_client):
     assert list_customers(admin_client) == []
 
 
+def test_postal_code_column_before_the_city_keeps_that_order(admin_client):
+    import_customers(admin_client, "Name;Straße;PLZ;Ort\nAda Quinn;Ringweg 2;10117;Berlin\n")
+
+    assert list_contacts(admin_client) == [("Ada Quinn", None, None, ["Ringweg 2, 10117 Berlin"])]
+
+
 def test_second_import_adds_nothing(admin_client):
     import_customers(admin_client, MIXED_FILE)
     expected_customers = list_customers(admin_client)

@@ -53,11 +53,13 @@ def restore_leading_zeros(postal_code: str, country: str) -> str:
     return postal_code.zfill(US_POSTAL_CODE_LENGTH) if is_shortened else postal_code
 
 
-def join_address_parts(streets: list[str], locality_parts: list[str]) -> str:
+def join_address_parts(streets: list[str], locality_parts: list[str], *, is_postal_code_first: bool) -> str:
     """Join the parts on one line, leaving out those that a formatted address in `streets` already contains."""
     segments = list(dict.fromkeys(" ".join(segment.split()) for segment in re.split(r"[,\n]", ",".join(streets))))
     known_locality = f" {' '.join(segments[1:])} "
     city, region, postal_code, country = ("" if f" {part} " in known_locality else part for part in locality_parts)
+    if is_postal_code_first and not region:
+        return ", ".join(filter(None, [*segments, f"{postal_code} {city}".strip(), country]))
     return ", ".join(filter(None, [*segments, city, f"{region} {postal_code}".strip(), country]))
 
 
@@ -71,6 +73,9 @@ def read_address(row: SourceRow, mapping: ColumnMapping, business_country: str) 
         return None
 
     locality_parts = [city, mapping.get_value(row, ImportField.REGION), postal_code, country]
-    is_single_cell = len(streets) == 1 and not any(locality_parts)
-    line = streets[0] if is_single_cell else join_address_parts(streets, locality_parts)
+    if len(streets) == 1 and not any(locality_parts):
+        line = streets[0]
+    else:
+        is_postal_code_first = mapping.is_ordered(ImportField.POSTAL_CODE, ImportField.CITY)
+        line = join_address_parts(streets, locality_parts, is_postal_code_first=is_postal_code_first)
     return ImportedAddress(line, "\n".join(mapping.list_values(row, ImportField.ACCESS_NOTES)))

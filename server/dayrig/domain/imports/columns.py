@@ -61,6 +61,10 @@ class ColumnMapping:
         values = self.list_values(row, *fields)
         return " ".join(values[0].split()) if values else ""
 
+    def is_ordered(self, first_field: ImportField, second_field: ImportField) -> bool:
+        """Return whether the column of `first_field` is to the left of that of `second_field`."""
+        return self._indexes[first_field] < self._indexes[second_field]
+
     def check_active(self, row: SourceRow) -> None:
         is_archived = parse_boolean(self.get_value(row, ImportField.ARCHIVED))
         if is_archived or parse_boolean(self.get_value(row, ImportField.ACTIVE)) is False:
