@@ -1,9 +1,24 @@
+from datetime import date, timedelta
+
+import time_machine
+
+from dayrig.domain.clock import get_local_today, get_utc_now
 from tests.factories import create_invoice, create_job, create_sent_invoice, record_cash_payment
 from tests.responses import get_error
 
 
 def test_zero_total_is_paid_on_issue(admin_client):
     assert create_sent_invoice(admin_client, total_minor=0)["status"] == "paid"
+
+
+def test_term_that_ran_out_before_sending_restarts(admin_client):
+    draft = create_invoice(admin_client)
+
+    with time_machine.travel(get_utc_now() + timedelta(days=20)):
+        invoice = admin_client.post_json(f"/invoices/{draft['id']}/send", channel="email")
+        expected_date = get_local_today("America/New_York") + timedelta(days=14)
+
+    assert date.fromisoformat(invoice["dueDate"]) == expected_date
 
 
 def test_open_balances_separate_overdue_from_outstanding(admin_client):
