@@ -64,10 +64,10 @@ test("deleting a customer with an open invoice is blocked with the reason", asyn
   const owner = await createOwner();
   const invoice = await owner.createSentInvoice();
   await renderApp({ user: owner, path: `/customers/${invoice.customerId}` });
+  await screen.findByText("1 open invoice");
 
   await tap("More actions");
   await tap("Delete customer", "menuitem");
-  await tap("Delete");
 
   expect(await screen.findByText(/has open invoices/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 
 import { resolveServerUrl } from "@/lib/device/serverUrl";
+import { createMoneyFormatter } from "@/lib/domain/money";
 import { getPhoneLocale } from "@/lib/i18n/locale";
 
 import { setPhoneLocale } from "../support/phoneLocale";
@@ -42,4 +43,12 @@ test.each([
   setPhoneLocale({ regionCode });
 
   expect(getPhoneLocale().languageTag).toBe(expectedTag);
+});
+
+test("a phone with a decimal comma writes amounts with it", () => {
+  setPhoneLocale({ languageCode: "de", regionCode: "DE", decimalSeparator: "," });
+
+  const formatMoney = createMoneyFormatter(getPhoneLocale().languageTag, { currency: "EUR", currencyExponent: 2 });
+
+  expect(formatMoney(125_050)).toMatch(/^1\.250,50\s€$/);
 });

@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { PermissionDeniedError } from "@/lib/device/permissions";
 
+import { approveEstimate, connectCardAccount, startPendingCharge } from "../../../dev/testBilling";
 import { createOwner, fillField, findControl, renderApp, tap } from "../support/app";
 import { createOwnJob } from "../support/jobs";
 
@@ -62,19 +63,29 @@ test("typed notes are saved", async () => {
   await expectSavedJob({ notes: "Valve was seized." });
 });
 
-test("an invoiced job does not offer Add item", async () => {
+test("an invoiced job does not offer Edit items", async () => {
   await openJob({}, (owner, job) => owner.post(`/jobs/${job.id}/invoice`));
 
   await screen.findByText(/To change items, edit the invoice/);
 
-  expect(screen.queryByText("Add item")).toBeNull();
+  expect(screen.queryByText("Edit items")).toBeNull();
+});
+
+test("a job with a paid deposit still offers Edit items", async () => {
+  const owner = await createOwner();
+  const { id, jobId } = await approveEstimate(owner, await owner.createEstimate({ depositPct: "25" }));
+  await owner.post(`/estimates/${id}/deposit-payments`, { method: "cash", amountMinor: 2_500 });
+
+  await renderApp({ user: owner, path: `/jobs/${jobId}` });
+
+  expect(await findControl("Edit items")).toBeEnabled();
 });
 
 test("an item added to a recurring job can be passed on to later visits", async () => {
   const { owner } = await openJob({ recurrence: { frequency: "weekly", occurrenceCount: 2 } }, (user) =>
     user.post("/catalog-items", { name: "Filter", unitPriceMinor: 500, taxable: false }),
   );
-  await tap("Add item");
+  await tap("Edit items");
   await tap("Add Filter");
   await tap("Save");
 
@@ -83,6 +94,42 @@ test("an item added to a recurring job can be passed on to later visits", async 
   await waitFor(async () =>
     expect((await owner.get("/jobs")).items.map((job) => job.totalMinor)).toEqual([10_500, 10_500]),
   );
+});
+
+test("a job without items offers Add items instead of an empty invoice", async () => {
+  await openJob({ assigneeId: null, start: null, lineItems: [] });
+
+  await findControl("Add items");
+
+  expect(screen.queryByText("Create invoice")).toBeNull();
+});
+
+test("cancelling an invoiced job warns that its invoice remains", async () => {
+  await openJob({}, (owner, job) => owner.post(`/jobs/${job.id}/invoice`));
+
+  await tap("More actions");
+  await tap("Cancel job", "menuitem");
+
+  expect(await screen.findByText(/Its invoice and any deposit stay/)).toBeOnTheScreen();
+});
+
+test("a paused recurrence resumes from its job's banner", async () => {
+  const { expectSavedJob } = await openJob({ recurrence: { frequency: "weekly", occurrenceCount: 2 } }, (owner, job) =>
+    owner.post(`/jobs/${job.id}/recurrence/pause`),
+  );
+
+  await tap("Resume");
+
+  await expectSavedJob({ recurrence: { status: "active" } });
+});
+
+test("a job warns of its invoice's pending card payment", async () => {
+  await openJob({}, async (owner, job) => {
+    await connectCardAccount(owner);
+    await startPendingCharge(owner, await owner.post(`/jobs/${job.id}/invoice`), 10_000);
+  });
+
+  expect(await screen.findByText(/is being confirmed/)).toBeOnTheScreen();
 });
 
 test("a photo from the camera is added to the job", async () => {

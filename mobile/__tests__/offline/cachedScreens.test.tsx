@@ -120,6 +120,20 @@ describe("a half-written estimate", () => {
     await screen.findByLabelText("Total $0.00");
     await renderApp({ device, path: "/estimates/new" });
 
-    expect(await screen.findByLabelText("Total $0.00")).toBeOnTheScreen();
+    // A new estimate opens behind its customer picker.
+    expect(await screen.findByLabelText("Total $0.00", { includeHiddenElements: true })).toBeOnTheScreen();
   });
+});
+
+test("an erased customer leaves the offline directory at once", async () => {
+  const owner = await createOwner();
+  await renderApp({ user: owner, path: `/customers/${(await owner.createCustomer()).id}`, hasLiveUpdates: false });
+  await waitForPrefetch();
+
+  await tap("More actions");
+  await tap(/Erase personal details/, "menuitem");
+  await tap("Erase");
+
+  await screen.findByText("Personal details erased");
+  expect(queryClient.getQueryData(["customerDirectory"])).toEqual([]);
 });

@@ -101,6 +101,15 @@ test("the jobs list opens on the filter in its address", async () => {
   expect(screen.queryByText("Corner Cafe")).not.toBeOnTheScreen();
 });
 
+test("the jobs list shows scheduled jobs in start order", async () => {
+  await bookJob(owner, "Corner Cafe", "09:00");
+  await bookJob(owner, "Union Garage", "11:00");
+
+  await renderApp({ user: owner, path: "/jobs?filter=scheduled" });
+
+  expect((await screen.findAllByText(/Corner Cafe|Union Garage/))[0]).toHaveTextContent("Corner Cafe");
+});
+
 test("moving a day offers to call a customer who got no message", async () => {
   const customer = await owner.createCustomer({ name: "Corner Cafe", messagesOptedOut: true });
   await owner.createJob({ customerId: customer.id, start: toStart("09:00"), assigneeId: await owner.getMemberId() });
@@ -111,6 +120,15 @@ test("moving a day offers to call a customer who got no message", async () => {
   await tap("Call Corner Cafe");
 
   expect(device.system.openUrl).toHaveBeenCalledWith(`tel:${customer.phone}`);
+});
+
+test("an office member must choose who does a scheduled job", async () => {
+  const customer = await owner.createCustomer();
+  await renderApp({ user: await owner.addStaff("dispatcher"), path: `/jobs/new?customerId=${customer.id}` });
+
+  await tap("Save job");
+
+  expect(await screen.findByText("Choose who does it.")).toBeOnTheScreen();
 });
 
 test("a technician may not open the job form", async () => {

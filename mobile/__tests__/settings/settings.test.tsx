@@ -128,3 +128,14 @@ test("deleting the business ends its sign-ins", async () => {
   await findControl("Sign in");
   await expect(TestUser.signIn(SERVER_URL, owner.email, TEST_PASSWORD)).rejects.toThrow(/business_deleted/);
 });
+
+test("a payment link typed without a scheme is saved as https", async () => {
+  const owner = await createOwner();
+  await renderApp({ user: owner, path: "/settings/payments" });
+
+  await fillField("Your own payment link", "example.com/pay");
+  await tap("Save");
+
+  await screen.findByText("Saved");
+  expect((await owner.get("/me")).business.paymentLink).toBe("https://example.com/pay");
+});

@@ -120,3 +120,42 @@ test("deleting one's account returns to Sign in", async () => {
   expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
   expect(await findControl("Sign in")).toBeOnTheScreen();
 });
+
+test("a user without a business deletes their account from Business setup", async () => {
+  await renderApp({ user: await TestUser.signUp(SERVER_URL) });
+  await tap("More actions");
+
+  await tap("Delete my account", "menuitem");
+  await fillField("Your password", TEST_PASSWORD);
+  await tap("Delete for good");
+
+  expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+});
+
+describe("a member demoted to technician while the app is open", () => {
+  async function demoteOnCustomerList() {
+    const owner = await createOwner();
+    const dispatcher = await owner.addStaff("dispatcher");
+    await owner.createCustomer();
+    await renderApp({ user: dispatcher, path: "/customers" });
+    await screen.findByText("Maple Street Bakery");
+    await owner.put(`/members/${await dispatcher.getMemberId()}/role`, { role: "technician" });
+  }
+
+  test("loses the customer list", async () => {
+    await demoteOnCustomerList();
+
+    expect(await screen.findByText("No customers yet")).toBeOnTheScreen();
+  });
+
+  test("opens the schedule without a refresh error", async () => {
+    await demoteOnCustomerList();
+    await screen.findByText("No customers yet");
+
+    await tap("Schedule", "tab");
+    await tap("List", "radio");
+
+    await screen.findByText("Nothing booked");
+    expect(screen.queryByText(/Couldn't refresh/)).not.toBeOnTheScreen();
+  });
+});

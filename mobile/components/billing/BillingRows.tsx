@@ -35,7 +35,11 @@ export function EstimateRow({ estimate, ...rowProps }: RowProps & { estimate: Es
   return (
     <ListRow
       title={estimate.customerName}
-      subtitle={joinDetails(`#${estimate.number}`, estimate.title)}
+      subtitle={joinDetails(
+        `#${estimate.number}`,
+        estimate.revision > 1 && t("billing.estimate.revision", { revision: estimate.revision }),
+        estimate.title,
+      )}
       trailing={
         <>
           <Text variant="rowAmount">{formatMoney(estimate.totalMinor)}</Text>

@@ -24,7 +24,11 @@ const MAX_PINNED_COUNT = 5;
 function NoInvoices() {
   const canCreate = useHasPermission("manage_billing");
   return (
-    <EmptyState icon="receipt-outline" title={t("billing.noInvoicesTitle")} message={t("billing.noInvoicesMessage")}>
+    <EmptyState
+      icon="receipt-outline"
+      title={t("billing.noInvoicesTitle")}
+      message={t(canCreate ? "billing.noInvoicesMessage" : "billing.technicianNoInvoicesMessage")}
+    >
       {canCreate && (
         <Button
           label={t("documents.invoices.new")}

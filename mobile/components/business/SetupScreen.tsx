@@ -7,18 +7,17 @@ import { BrandingFields } from "@/components/business/BrandingFields";
 import { businessSchema, type BusinessValues, type ValidBusinessValues } from "@/components/business/businessForm";
 import { PrintedDetailFields } from "@/components/business/PrintedDetailFields";
 import { RegionFields } from "@/components/business/RegionFields";
+import { SetupMenu } from "@/components/business/SetupMenu";
 import { listStarterItems, StarterCatalog, type StarterSelection } from "@/components/business/StarterCatalog";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TemplateField } from "@/components/messages/TemplateField";
 import { Banner } from "@/components/ui/Banner";
-import { OverflowMenu } from "@/components/ui/Menu";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import type { SetupOptions } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
 import { getPhoneLocale } from "@/lib/i18n/locale";
 import { useCreateBusiness, useSetLogo } from "@/lib/queries/business";
-import { signOut } from "@/lib/queries/session";
 import { showToast } from "@/lib/store/toast";
 import { BRAND_PALETTE } from "@/lib/theme/brandPalette";
 
@@ -65,12 +64,7 @@ export function SetupScreen({ options }: { options: SetupOptions }) {
     <FormScreen
       isRoot
       title={t("business.setupTitle")}
-      actions={
-        <OverflowMenu
-          title={t("navigation.account")}
-          items={[{ label: t("account.signOut"), icon: "log-out-outline", onPress: signOut }]}
-        />
-      }
+      actions={<SetupMenu />}
       form={form}
       submitLabel={t("business.finishSetup")}
       onSubmit={submitSetup}

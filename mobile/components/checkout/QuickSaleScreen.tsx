@@ -23,6 +23,7 @@ import { ChoiceGroup } from "@/components/ui/Chip";
 import { Column } from "@/components/ui/Flex";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
+import type { PaymentInput } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
 import { useCreateQuickSale } from "@/lib/queries/checkout";
@@ -82,6 +83,11 @@ export function QuickSaleScreen() {
     if (invoiceId) router.replace(`/invoices/${invoiceId}`);
   }, [invoiceId]);
 
+  /** Passing through `form` closes the payment sheet on an error in the sale's own fields, and shows it there. */
+  function recordPayment(payment: PaymentInput) {
+    return submitForm(form, () => checkout.recordPayment(payment));
+  }
+
   const footer = (
     <>
       <TotalBar totalMinor={totalMinor} />
@@ -97,7 +103,7 @@ export function QuickSaleScreen() {
         <QuickSaleCustomer form={form} />
         <PricingField control={control} name="pricing" />
       </ScrollContent>
-      <CheckoutStepSheet checkout={checkout} dueMinor={totalMinor} />
+      <CheckoutStepSheet checkout={{ ...checkout, recordPayment }} dueMinor={totalMinor} />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ function NoCustomers() {
     return (
       <EmptyState
         icon="people-outline"
-        title={t("customers.technicianEmptyTitle")}
+        title={t("customers.noneTitle")}
         message={t("customers.technicianEmptyMessage")}
       />
     );

@@ -2,15 +2,15 @@ import { router } from "expo-router";
 
 import { useCloseScreen } from "@/components/navigation/useCloseScreen";
 import { OverflowMenu } from "@/components/ui/Menu";
-import type { CustomerSummary } from "@/lib/api/schema.generated";
+import type { CustomerDetail, CustomerSummary } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
-import { useEraseCustomer } from "@/lib/queries/customerErasure";
-import { useDeleteCustomer } from "@/lib/queries/customers";
+import { useDeleteCustomer, useEraseCustomer } from "@/lib/queries/customers";
 import { requestConfirmation } from "@/lib/store/confirmation";
 import { showToast } from "@/lib/store/toast";
 
-export function CustomerMenu({ customer: { id, name } }: { customer: CustomerSummary }) {
+export function CustomerMenu({ customer }: { customer: CustomerDetail | CustomerSummary }) {
+  const { id, name } = customer;
   const canManage = useHasPermission("manage_customers");
   const canBill = useHasPermission("manage_billing");
   const canErase = useHasPermission("manage_settings");
@@ -19,6 +19,9 @@ export function CustomerMenu({ customer: { id, name } }: { customer: CustomerSum
   const closeScreen = useCloseScreen();
 
   async function confirmRemoval(kind: "delete" | "erase") {
+    if ("openInvoiceCount" in customer && customer.openInvoiceCount > 0) {
+      return showToast(t("errors.customer_has_open_invoices"), { isError: true });
+    }
     const isConfirmed = await requestConfirmation({
       title: t(`customers.${kind}.title`, { name }),
       message: t(`customers.${kind}.message`),

@@ -5,7 +5,7 @@ import { NewCustomerSheet } from "@/components/customers/NewCustomerSheet";
 import { useCustomerSearch } from "@/components/customers/useCustomerSearch";
 import { OptionSheet } from "@/components/forms/OptionSheet";
 import { Button } from "@/components/ui/Button";
-import { NoResults } from "@/components/ui/EmptyState";
+import { EmptyState, NoResults } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Sheet } from "@/components/ui/Sheet";
@@ -18,6 +18,13 @@ import { useSaveCustomer } from "@/lib/queries/customers";
 export interface CustomerSelection {
   customer: CustomerContact;
   address: AddressDetail | null;
+}
+
+function NoCustomersToPick() {
+  const message = t(
+    useHasPermission("manage_customers") ? "customers.pickerEmptyMessage" : "customers.technicianEmptyMessage",
+  );
+  return <EmptyState icon="people-outline" tone="neutral" title={t("customers.noneTitle")} message={message} />;
 }
 
 interface CustomerSearchListProps {
@@ -44,7 +51,7 @@ export function CustomerSearchList({ onPick, onAdd }: CustomerSearchListProps) {
           )}
         </>
       }
-      emptyState={searchText ? <NoResults query={searchText} /> : <></>}
+      emptyState={searchText ? <NoResults query={searchText} /> : <NoCustomersToPick />}
       renderRow={(customer) => <CustomerRow customer={customer} onPress={() => onPick(customer)} />}
     />
   );

@@ -27,6 +27,11 @@ export interface DocumentEditorOptions {
   onSave: (save: DocumentSave<ValidDocumentValues>) => Promise<SavedDocument>;
 }
 
+/** The editor starts a lapsed estimate with a new date, which leaves the form pristine but must be saved. */
+function isRenewal(saved: SavedDocument, { date }: ValidDocumentValues): boolean {
+  return "validUntil" in saved && saved.status !== "approved" && saved.validUntil !== date;
+}
+
 function confirmOverwrite(): Promise<boolean> {
   return requestConfirmation({
     title: t("documents.conflict.title"),
@@ -76,8 +81,9 @@ export function useDocumentEditor({ kind, document, initialValues, onSave }: Doc
 
   /** Saves the form's valid values, unless the server already has them. */
   async function saveDocument(): Promise<SavedDocument> {
-    if (saved && !hasChanges) return saved;
     const input = documentSchema.parse(form.getValues());
+    if (saved && !hasChanges && !isRenewal(saved, input)) return saved;
+
     const result = await onSave({ saved, input }).catch(async (error: unknown) => {
       if (!saved || !hasErrorCode(error, "stale_version") || !(await confirmOverwrite())) throw error;
       return onSave({ saved: { id: saved.id, version: Number(error.details.currentVersion) }, input });

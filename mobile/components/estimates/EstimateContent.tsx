@@ -35,6 +35,8 @@ export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
   const { formatMoney, formatDate } = useFormatters();
   const { id, status, revision, latestRevisionId, signature, deposit, declineReason } = estimate;
   const isSuperseded = latestRevisionId !== id;
+  // An approved revision takes over the deposit, which leaves this one with nothing paid or due.
+  const hasDepositMoved = isSuperseded && !deposit?.paidMinor && !deposit?.dueMinor;
   return (
     <>
       <SummaryPanel
@@ -69,7 +71,7 @@ export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
           }}
         />
       )}
-      {deposit && <DepositStatus estimate={estimate} deposit={deposit} />}
+      {deposit && !hasDepositMoved && <DepositStatus estimate={estimate} deposit={deposit} />}
       <Section
         title={t("lineItems.items")}
         action={

@@ -3,12 +3,19 @@ import { DocumentEditor } from "@/components/documents/DocumentEditor";
 import { NO_DEPOSIT, toDocumentInput, type ValidDocumentValues } from "@/components/documents/documentForm";
 import { getDefaultValidUntil } from "@/components/estimates/estimateInput";
 import { toPricing } from "@/components/lineItems/pricing";
-import type { EstimateDetail, EstimateInput } from "@/lib/api/schema.generated";
+import type { BusinessDetail, EstimateDetail, EstimateInput } from "@/lib/api/schema.generated";
+import { type CalendarDate, getToday } from "@/lib/domain/dates";
 import { useAccount } from "@/lib/queries/account";
 import { useSaveEstimate, useSendEstimate } from "@/lib/queries/estimates";
 
 function toEstimateInput(values: ValidDocumentValues): EstimateInput {
   return { ...toDocumentInput(values), ...values.deposit, title: values.title, validUntil: values.date };
+}
+
+/** A revision is a new offer, and an estimate whose date has passed cannot be sent, so both get a new date. */
+function getInitialValidUntil(estimate: EstimateDetail | undefined, business: BusinessDetail): CalendarDate {
+  const keepsDate = estimate && estimate.status !== "approved" && estimate.validUntil >= getToday(business.timeZone);
+  return keepsDate ? estimate.validUntil : getDefaultValidUntil(business);
 }
 
 /** Edits `estimate`, or starts a new one for `selection`. */
@@ -32,8 +39,7 @@ export function EstimateEditor({
         title: estimate?.title ?? "",
         pricing: toPricing(estimate ?? business),
         deposit: { depositMinor, depositPct },
-        // A revision is a new offer, so it does not inherit the signed estimate's date.
-        date: estimate && estimate.status !== "approved" ? estimate.validUntil : getDefaultValidUntil(business),
+        date: getInitialValidUntil(estimate, business),
         notes: estimate?.notes ?? "",
       }}
       onSave={({ saved, input }) => saveEstimate({ saved, input: toEstimateInput(input) })}

@@ -53,6 +53,13 @@ export function InvoiceActions({ invoice, onOpenSheet }: InvoiceControlsProps) {
           needsConnection: true,
           onPress: showQrCode,
         },
+        isDraft && {
+          label: t("billing.invoice.markSent"),
+          description: t("billing.invoice.markSentHint"),
+          icon: "checkmark-outline",
+          needsConnection: true,
+          onPress: () => issueInvoice(id),
+        },
         !isDraft &&
           status !== "void" && {
             label: t("documents.invoices.send"),

@@ -1,14 +1,22 @@
+import { router } from "expo-router";
+
 import { NextStepBar } from "@/components/documents/NextStepBar";
 import type { InvoiceControlsProps } from "@/components/invoices/InvoiceSheet";
 import { t } from "@/lib/i18n";
 import { useCanTakeCards } from "@/lib/queries/cardPayments";
 
 export function InvoiceFooter({ invoice, onOpenSheet }: InvoiceControlsProps) {
-  const { status, balanceMinor, pendingAttempt } = invoice;
+  const { id, status, lineItems, balanceMinor, pendingAttempt } = invoice;
   const canTakeCard = useCanTakeCards() && !pendingAttempt;
   const record = { label: t("payments.record"), onPress: () => onOpenSheet("record") };
   const takeCard = { label: t("payments.card.take"), onPress: () => onOpenSheet("card") };
+  const edit = {
+    label: t("billing.invoice.edit"),
+    needsConnection: false,
+    onPress: () => router.push(`/invoices/${id}/edit`),
+  };
 
+  if (lineItems.length === 0) return <NextStepBar primary={edit} />;
   if (status === "draft") {
     return (
       <NextStepBar

@@ -9,6 +9,7 @@ import { TextField } from "@/components/forms/TextField";
 import { JobAddressField } from "@/components/jobForm/JobAddressField";
 import {
   getCurrentRule,
+  getDefaultAssigneeId,
   jobSchema,
   type JobValues,
   suggestStart,
@@ -41,7 +42,7 @@ function toJobValues(job: JobDetail, { business: { timeZone }, member }: MemberA
     isScheduled: true,
     ...startValues,
     durationMin: job.durationMin,
-    assigneeId: job.assigneeId ?? member.id,
+    assigneeId: job.assigneeId ?? getDefaultAssigneeId(member),
     repeat: rule && { rule, anchorDate: startValues.date },
     appliesToSeries: rule === null,
     pricing: toPricing(job),

@@ -6,7 +6,14 @@ import { CustomerField } from "@/components/customers/CustomerField";
 import type { CustomerSelection } from "@/components/customers/CustomerPicker";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { jobSchema, suggestStart, toRecurrenceInput, toSlot, type ValidJobValues } from "@/components/jobForm/jobForm";
+import {
+  getDefaultAssigneeId,
+  jobSchema,
+  suggestStart,
+  toRecurrenceInput,
+  toSlot,
+  type ValidJobValues,
+} from "@/components/jobForm/jobForm";
 import { RepeatField } from "@/components/jobForm/RepeatField";
 import { SlotFields } from "@/components/jobForm/SlotFields";
 import { toPricing, toPricingInput } from "@/components/lineItems/pricing";
@@ -39,7 +46,7 @@ export function NewJobScreen({ selection, start = "", assigneeId }: NewJobScreen
       isScheduled: true,
       ...(Number.isNaN(Date.parse(start)) ? suggestStart(timeZone) : toWallClock(start, timeZone)),
       durationMin: DEFAULT_DURATION_MIN,
-      assigneeId: assigneeId || member.id,
+      assigneeId: assigneeId || getDefaultAssigneeId(member),
       repeat: null,
       appliesToSeries: true,
       pricing: toPricing(business),

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import { customerSelectionSchema } from "@/components/documents/documentForm";
 import { pricingSchema } from "@/components/lineItems/pricing";
-import type { JobSlot, JobSummary } from "@/lib/api/schema.generated";
+import type { JobSlot, JobSummary, MemberSummary } from "@/lib/api/schema.generated";
 import {
   addCalendarDays,
   type CalendarDate,
@@ -13,6 +13,7 @@ import {
 } from "@/lib/domain/dates";
 import { moveRule, type RecurrenceRule } from "@/lib/domain/recurrence";
 import { WORKDAY_START_MINUTE } from "@/lib/domain/schedule";
+import { t } from "@/lib/i18n";
 
 const LATEST_SUGGESTED_MINUTE = 18 * 60;
 
@@ -22,20 +23,27 @@ interface Repeat {
   anchorDate: CalendarDate;
 }
 
-export const jobSchema = z.object({
-  selection: customerSelectionSchema,
-  title: z.string().check(z.trim()),
-  isScheduled: z.boolean(),
-  date: z.string(),
-  time: z.string(),
-  durationMin: z.number(),
-  assigneeId: z.string(),
-  repeat: z.custom<Repeat | null>(),
-  /** False while a single occurrence of a recurring job is edited. */
-  appliesToSeries: z.boolean(),
-  pricing: pricingSchema,
-  notes: z.string(),
-});
+export const jobSchema = z
+  .object({
+    selection: customerSelectionSchema,
+    title: z.string().check(z.trim()),
+    isScheduled: z.boolean(),
+    date: z.string(),
+    time: z.string(),
+    durationMin: z.number(),
+    assigneeId: z.string(),
+    repeat: z.custom<Repeat | null>(),
+    /** False while a single occurrence of a recurring job is edited. */
+    appliesToSeries: z.boolean(),
+    pricing: pricingSchema,
+    notes: z.string(),
+  })
+  .check(
+    z.refine(({ isScheduled, assigneeId }) => !isScheduled || assigneeId !== "", {
+      path: ["assigneeId"],
+      error: t("jobForm.assigneeRequired"),
+    }),
+  );
 
 export type JobValues = z.input<typeof jobSchema>;
 export type ValidJobValues = z.output<typeof jobSchema>;
@@ -49,6 +57,11 @@ export function suggestStart(timeZone: string, preferredDate?: CalendarDate | nu
   if (preferredDate && preferredDate > today) return { date: preferredDate, time: morning };
   if (nextHourMinute > LATEST_SUGGESTED_MINUTE) return { date: addCalendarDays(today, 1), time: morning };
   return { date: today, time: getClockTimeAt(Math.max(nextHourMinute, WORKDAY_START_MINUTE)) };
+}
+
+/** Office staff rarely do a job themselves, so they must choose. */
+export function getDefaultAssigneeId({ id, role }: MemberSummary): string {
+  return role === "dispatcher" ? "" : id;
 }
 
 export function toSlot({ isScheduled, date, time, assigneeId, durationMin }: JobValues, timeZone: string): JobSlot {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { getCurrentRule } from "@/components/jobForm/jobForm";
+import { useSeriesResumption } from "@/components/jobForm/useSeriesResumption";
 import { UNSCHEDULED_SLOT, useMoveJob } from "@/components/schedule/useMoveJob";
 import { useOverlapConfirmation } from "@/components/schedule/useOverlapConfirmation";
 import type { MenuItem } from "@/components/ui/Menu";
@@ -26,7 +27,8 @@ export function useJobPlanningItems(job: JobSummary): (MenuItem | false)[] {
   const canDispatch = useHasPermission("dispatch_jobs");
   const moveJob = useMoveJob();
   const cancelJob = useCancelJob(job.id);
-  const { setRecurrence, stopRecurrence, resumeRecurrence } = useRecurrenceWrites(job.id);
+  const { setRecurrence, stopRecurrence } = useRecurrenceWrites(job.id);
+  const resumeSeries = useSeriesResumption(job.id);
   const saveWithOverlapCheck = useOverlapConfirmation();
   if (!canDispatch) return [];
 
@@ -38,10 +40,13 @@ export function useJobPlanningItems(job: JobSummary): (MenuItem | false)[] {
   /** `save` resolves with null if it saved nothing. */
   function createConfirmedItem(action: keyof typeof CONFIRMED_ACTIONS, save: () => Promise<object | null>): MenuItem {
     const { icon, isDestructive } = CONFIRMED_ACTIONS[action];
+    const message = t(`jobForm.actions.${action}.message`, { name: job.customer.name });
+    const leavesInvoice = job.invoiceId !== null && (action === "cancel" || action === "skip");
+
     async function confirmAndSave() {
       const isConfirmed = await requestConfirmation({
         title: t(`jobForm.actions.${action}.title`),
-        message: t(`jobForm.actions.${action}.message`, { name: job.customer.name }),
+        message: leavesInvoice ? `${message} ${t("jobForm.invoiceRemains")}` : message,
         confirmLabel: t(`jobForm.actions.${action}.confirm`),
         cancelLabel: t("common.notNow"),
         isDestructive,
@@ -50,10 +55,6 @@ export function useJobPlanningItems(job: JobSummary): (MenuItem | false)[] {
     }
     const label = t(`jobForm.actions.${action}.label`);
     return { label, icon, isDestructive, needsConnection: true, onPress: confirmAndSave };
-  }
-
-  async function resumeSeries() {
-    if (await saveWithOverlapCheck(resumeRecurrence)) showToast(t("jobForm.menu.resumed"));
   }
 
   return [

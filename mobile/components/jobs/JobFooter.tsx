@@ -59,11 +59,17 @@ function useFooterActions({ job, onCheckout }: JobFooterProps): Record<JobStatus
       onPress: () => router.push(`/jobs/${job.id}/signature`),
     },
     complete: { label: t("jobs.complete"), icon: "checkmark", onPress: completeJob },
+    addItems: {
+      label: t("jobs.work.add"),
+      icon: "add",
+      needsConnection: true,
+      onPress: () => router.push(`/jobs/${job.id}/items`),
+    },
     invoice: { label: t("jobs.createInvoice"), icon: "receipt-outline", needsConnection: true, onPress: createInvoice },
     checkout: { label: t("jobs.getPaid"), icon: "cash-outline", needsConnection: true, onPress: onCheckout },
     close: { label: t("common.states.goToToday"), onPress: () => router.dismissTo("/") },
   } satisfies Record<string, FooterAction>;
-  const invoiceAction = canInvoiceJob(job) && actions.invoice;
+  const invoiceAction = canInvoiceJob(job) && (job.lineItems.length > 0 ? actions.invoice : actions.addItems);
 
   return {
     unscheduled: [invoiceAction, actions.start, canDispatch && actions.schedule],

@@ -5,7 +5,7 @@ import { useInvoiceCreation } from "@/components/jobs/useInvoiceCreation";
 import { type MenuItem, OverflowMenu } from "@/components/ui/Menu";
 import type { JobDetail } from "@/lib/api/schema.generated";
 import { getPinCoordinates } from "@/lib/domain/geo";
-import { canInvoiceJob, canRepriceJob } from "@/lib/domain/jobBilling";
+import { canInvoiceJob, canSetNoCharge } from "@/lib/domain/jobBilling";
 import { t } from "@/lib/i18n";
 import { useHasPermission } from "@/lib/queries/account";
 import { useSetNoCharge } from "@/lib/queries/unbilledWork";
@@ -42,7 +42,7 @@ export function JobMenu({ job }: { job: JobDetail }) {
       onPress: () => router.push(`/jobs/${id}/pin`),
     },
     canManageBilling &&
-      canRepriceJob(job) && {
+      canSetNoCharge(job) && {
         label: t(noCharge ? "jobs.billing.undoNoCharge" : "jobs.billing.markNoCharge"),
         icon: "gift-outline",
         needsConnection: true,

@@ -10,10 +10,11 @@ import { fonts } from "@/lib/theme/typography";
 
 const STEPS = ["scheduled", "en_route", "in_progress", "completed"] as const;
 
-export function JobProgress({ job: { status, estimateId } }: { job: JobSummary }) {
+export function JobProgress({ job: { status, estimateId, recurrence } }: { job: JobSummary }) {
   const styles = useStyles();
   if (status === "cancelled") {
-    return <Banner tone="danger" icon="close-circle-outline" message={t("jobs.cancelledNotice")} />;
+    const message = t(recurrence?.status === "active" ? "jobs.skippedNotice" : "jobs.cancelledNotice");
+    return <Banner tone="danger" icon="close-circle-outline" message={message} />;
   }
   if (status === "unscheduled") {
     const message = t(estimateId ? "jobs.approvedNotice" : "jobs.unscheduledNotice");

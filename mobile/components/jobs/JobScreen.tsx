@@ -5,9 +5,11 @@ import { JobMenu } from "@/components/jobs/JobMenu";
 import { JobMessages } from "@/components/jobs/JobMessages";
 import { JobNotes } from "@/components/jobs/JobNotes";
 import { JobOverview } from "@/components/jobs/JobOverview";
+import { JobPaymentNotice } from "@/components/jobs/JobPaymentNotice";
 import { JobProgress } from "@/components/jobs/JobProgress";
 import { JobSignatures } from "@/components/jobs/JobSignatures";
 import { JobWork } from "@/components/jobs/JobWork";
+import { PausedSeriesBanner } from "@/components/jobs/PausedSeriesBanner";
 import { JobPhotos } from "@/components/jobs/photos/JobPhotos";
 import { JobSyncNotices } from "@/components/sync/JobSyncNotices";
 import { PendingLabel } from "@/components/sync/PendingLabel";
@@ -36,6 +38,8 @@ export function JobScreen({ jobId }: { jobId: string }) {
             <JobSyncNotices job={job} />
             <JobProgress job={job} />
             <PendingLabel jobId={job.id} kind="status" />
+            <PausedSeriesBanner job={job} />
+            {job.invoice && job.invoice.balanceMinor > 0 && <JobPaymentNotice invoiceId={job.invoice.id} />}
             <JobOverview job={job} />
             {hasFailedMessage && <JobMessages messages={job.messages} />}
             <JobWork job={job} />

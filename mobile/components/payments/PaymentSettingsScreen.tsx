@@ -13,11 +13,22 @@ import { useAccount } from "@/lib/queries/account";
 import { useSavePaymentSettings } from "@/lib/queries/payments";
 import { showToast } from "@/lib/store/toast";
 
-const OPTIONAL_HTTPS_URL_PATTERN = /^(https:\/\/\S+)?$/i;
+const OPTIONAL_HTTPS_URL_PATTERN = /^(https:\/\/\S+\.\S+)?$/i;
+
+/** Payment services print their links without a scheme. */
+function addDefaultScheme(link: string): string {
+  return link === "" || link.includes(":") ? link : `https://${link}`;
+}
 
 const settingsSchema = z.object({
   paymentInstructions: z.string(),
-  paymentLink: z.string().check(z.trim(), z.regex(OPTIONAL_HTTPS_URL_PATTERN, t("payments.settings.linkInvalid"))),
+  paymentLink: z
+    .string()
+    .check(
+      z.trim(),
+      z.overwrite(addDefaultScheme),
+      z.regex(OPTIONAL_HTTPS_URL_PATTERN, t("payments.settings.linkInvalid")),
+    ),
 });
 
 export function PaymentSettingsScreen() {

@@ -9,8 +9,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import type { JobStatus } from "@/lib/api/schema.generated";
+import { type CalendarDate, getToday } from "@/lib/domain/dates";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
-import { useHasPermission } from "@/lib/queries/account";
+import { useAccount, useHasPermission } from "@/lib/queries/account";
 import { type JobFilter, useJobListQuery } from "@/lib/queries/jobs";
 
 interface FilterChoice {
@@ -24,17 +26,25 @@ function createStatusChoice(status: JobStatus): FilterChoice {
   return { value: status, label: t(`statuses.job.${status}`), filter: { status: [status] } };
 }
 
-const ALL_JOBS: FilterChoice = { value: "all", label: t("common.all"), filter: {} };
-const FILTER_CHOICES: FilterChoice[] = [
-  ALL_JOBS,
-  createStatusChoice("unscheduled"),
-  { value: "unfinished", label: t("schedule.jobList.unfinished"), filter: { unfinished: true } },
-  ...(["scheduled", "en_route", "in_progress", "completed", "cancelled"] as const).map(createStatusChoice),
-];
+const ALL_JOBS: FilterChoice = { value: "all", label: t("common.all"), filter: { omitLaterOccurrences: true } };
+
+function listFilterChoices(today: CalendarDate): FilterChoice[] {
+  return [
+    ALL_JOBS,
+    createStatusChoice("unscheduled"),
+    { value: "unfinished", label: t("schedule.jobList.unfinished"), filter: { unfinished: true } },
+    // `fromDate` puts the list in start order. Earlier scheduled jobs are the unfinished ones.
+    { ...createStatusChoice("scheduled"), filter: { status: ["scheduled"], fromDate: today } },
+    ...(["en_route", "in_progress", "completed", "cancelled"] as const).map(createStatusChoice),
+    { value: "paused", label: t("schedule.jobList.paused"), filter: { paused: true } },
+  ];
+}
 
 export function JobListScreen() {
   const { filter } = useLocalSearchParams<{ filter?: string }>();
-  const choice = FILTER_CHOICES.find(({ value }) => value === filter) ?? ALL_JOBS;
+  const { hasSidebar } = useLayout();
+  const choices = listFilterChoices(getToday(useAccount().business.timeZone));
+  const choice = choices.find(({ value }) => value === filter) ?? ALL_JOBS;
   const jobsQuery = useJobListQuery(choice.filter);
   const canDispatch = useHasPermission("dispatch_jobs");
   const hasNoJobs = choice === ALL_JOBS && jobsQuery.data?.length === 0;
@@ -60,6 +70,7 @@ export function JobListScreen() {
   return (
     <Screen
       title={t("navigation.jobs")}
+      isRoot={hasSidebar}
       actions={
         <>
           <SearchButton />
@@ -73,7 +84,7 @@ export function JobListScreen() {
           !hasNoJobs && (
             <ChoiceGroup
               layout="scroll"
-              choices={FILTER_CHOICES}
+              choices={choices}
               value={choice.value}
               onChange={(value) => router.setParams({ filter: value })}
             />

@@ -81,7 +81,8 @@ export function useScheduleQuery(date: CalendarDate): {
   return {
     weekQuery: {
       data: rangeQuery.data && workweeks,
-      error: rangeQuery.error ?? membersQuery.error,
+      // After a demotion, `membersQuery` keeps the refusal of its last request.
+      error: rangeQuery.error ?? (canViewAll ? membersQuery.error : null),
       isPaused: rangeQuery.isPaused || membersQuery.isPaused,
       refetch: invalidateAllQueries,
     },

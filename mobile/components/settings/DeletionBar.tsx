@@ -18,7 +18,7 @@ interface DeletionProps {
   onDelete: (confirmation: PasswordConfirmationInput) => Promise<void>;
 }
 
-function PasswordConfirmationSheet({
+export function PasswordConfirmationSheet({
   label,
   successMessage,
   onDelete,

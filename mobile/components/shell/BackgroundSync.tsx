@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
 import { usePush } from "@/components/notifications/usePush";
 import { openLiveSocket } from "@/lib/api/liveSocket";
-import { invalidateAllQueries, invalidateTables } from "@/lib/api/queryClient";
+import { ALL_TABLES, invalidateAllQueries, invalidateTables } from "@/lib/api/queryClient";
 import { useIsForeground } from "@/lib/hooks/useIsForeground";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
 import { useAccount } from "@/lib/queries/account";
@@ -36,10 +36,22 @@ function useLiveUpdates(): void {
   }, [token, isOnline, isForeground]);
 }
 
+/** The role decides which rows of every table the member sees. */
+function useRefetchOnRoleChange(): void {
+  const { role } = useAccount().member;
+  const previousRoleRef = useRef(role);
+
+  useEffect(() => {
+    if (role !== previousRoleRef.current) invalidateTables([ALL_TABLES]);
+    previousRoleRef.current = role;
+  }, [role]);
+}
+
 /** A component of its own, so that its state changes do not render the screens again. */
 export function BackgroundSync() {
   usePrefetch();
   useLiveUpdates();
+  useRefetchOnRoleChange();
   usePush();
   return null;
 }

@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { useConnectivity } from "@/lib/api/connectivity";
 import { queryClient } from "@/lib/api/queryClient";
 import { useFormatters } from "@/lib/hooks/useFormatters";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { useWriteQueue } from "@/lib/offline/writeQueue";
 import { useAccount } from "@/lib/queries/account";
@@ -50,6 +51,7 @@ function SyncSummary({ lastSyncTime }: { lastSyncTime: number }) {
 }
 
 export function SyncScreen() {
+  const { hasSidebar } = useLayout();
   const jobWindowQuery = useQuery(getJobWindowQueryOptions(useAccount()));
   const footer = (
     <ActionBar>
@@ -65,7 +67,7 @@ export function SyncScreen() {
   );
   return (
     <HidesSyncBannerContext value>
-      <Screen title={t("sync.title")} footer={footer}>
+      <Screen title={t("sync.title")} isRoot={hasSidebar} footer={footer}>
         <ScrollContent query={jobWindowQuery}>
           <SyncSummary lastSyncTime={jobWindowQuery.dataUpdatedAt} />
           <RefusedWrites />

@@ -4,7 +4,7 @@ import { isRetryable } from "@/lib/api/errors";
 
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
-const ALL_TABLES = "*";
+export const ALL_TABLES = "*";
 
 declare module "@tanstack/react-query" {
   interface Register {

@@ -6,16 +6,20 @@ interface BillableJob {
   noCharge: boolean;
   invoiceId: string | null;
   /** Null if there is none, or if the member may not see the invoice that `invoiceId` names. */
-  invoice: { status: string; balanceMinor: number } | null;
+  invoice: { status: string; balanceMinor: number; followsJob: boolean } | null;
 }
 
-/** Whether the job's own line items can still change. Once it is invoiced, the invoice holds the prices. */
-export function canRepriceJob({ status, invoiceId }: BillableJob): boolean {
+/** Whether the job's own line items can still change. An invoice holds the prices, unless it only holds a deposit. */
+export function canRepriceJob({ status, invoiceId, invoice }: BillableJob): boolean {
+  return status !== "cancelled" && (invoiceId === null || invoice?.followsJob === true);
+}
+
+export function canSetNoCharge({ status, invoiceId }: BillableJob): boolean {
   return status !== "cancelled" && invoiceId === null;
 }
 
 export function canInvoiceJob(job: BillableJob): boolean {
-  return canRepriceJob(job) && !job.noCharge;
+  return canSetNoCharge(job) && !job.noCharge;
 }
 
 /** Whether the job has an amount to collect or a draft invoice to issue. */

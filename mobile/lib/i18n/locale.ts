@@ -4,7 +4,7 @@ import { getCalendars, getLocales } from "expo-localization";
 const REGION_SUBTAG_PATTERN = /^([A-Z]{2}|\d{3})$/;
 
 export interface PhoneLocale {
-  /** English, with the conventions of the phone's region. */
+  /** The locale in which amounts are written. */
   languageTag: string;
   country: string;
   decimalSeparator: string;
@@ -17,7 +17,8 @@ export function getPhoneLocale(): PhoneLocale {
   const [calendar] = getCalendars();
   const country = locale.regionCode?.match(REGION_SUBTAG_PATTERN)?.[0] ?? "US";
   return {
-    languageTag: `en-${country}`,
+    // English locales such as en-DE write money with a decimal point.
+    languageTag: locale.decimalSeparator === "," ? `${locale.languageCode ?? "en"}-${country}` : `en-${country}`,
     country,
     decimalSeparator: locale.decimalSeparator === "," ? "," : ".",
     timeZone: calendar.timeZone ?? "UTC",

@@ -51,3 +51,10 @@ export function useDeleteCustomer() {
     updateCustomerDirectory(id, null);
   });
 }
+
+export function useEraseCustomer() {
+  return useApiWrite(async (id: string, idempotencyKey) => {
+    await api.post("/customers/{id}/erase", { id, idempotencyKey });
+    updateCustomerDirectory(id, null);
+  });
+}

@@ -29,7 +29,10 @@ export interface JobRange extends DateRange {
 
 export interface JobFilter {
   status?: JobStatus[];
+  fromDate?: string;
   unfinished?: boolean;
+  paused?: boolean;
+  omitLaterOccurrences?: boolean;
 }
 
 // The cache holds only what the server sent. Each hook below applies the pending writes on top of it.

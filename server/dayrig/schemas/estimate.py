@@ -78,6 +78,7 @@ class EstimateQuery(PageQuery):
 class EstimateSummary(ResponseModel):
     id: UUID
     number: int
+    revision: int
     title: str
     status: EstimateStatus
     customer_id: UUID

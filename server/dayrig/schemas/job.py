@@ -82,6 +82,8 @@ class JobQuery(PageQuery):
     status: list[JobStatus] = Field(default_factory=list, max_length=len(JobStatus))
     assignee_id: UUID | None = None
     unfinished: bool = Field(default=False, description="List only open jobs whose slot ended before today.")
+    paused: bool = Field(default=False, description="List only the last job of each paused recurrence.")
+    omit_later_occurrences: bool = Field(default=False, description="Omit the jobs after each recurrence's next one.")
 
 
 class JobSummary(ResponseModel):
@@ -107,6 +109,7 @@ class JobInvoice(ResponseModel):
     number: int
     status: InvoiceStatus
     balance_minor: int
+    follows_job: bool
 
 
 class PhotoDetail(ResponseModel):

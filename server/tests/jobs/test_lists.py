@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import event
 
 from tests.factories import STROKES, create_job, encode_image
-from tests.jobs.support import cancel_job, get_job, list_ids, list_jobs
+from tests.jobs.support import WEEKLY, cancel_job, get_job, list_ids, list_jobs, list_scheduled_jobs
 
 
 @pytest.mark.parametrize(
@@ -35,6 +35,22 @@ def test_list_filters_by_several_statuses(admin_client, job):
     cancelled_job = cancel_job(admin_client, create_job(admin_client))
 
     assert list_ids(list_jobs(admin_client, status=["scheduled", "cancelled"])) == [cancelled_job["id"], job["id"]]
+
+
+def test_paused_filter_lists_last_job_of_each_paused_recurrence(admin_client, schedule_job):
+    schedule_job(recurrence=WEEKLY)
+    second_job = list_scheduled_jobs(admin_client)[1]
+    schedule_job("2027-03-02 09:00", recurrence=WEEKLY)
+
+    admin_client.post_json(f"/jobs/{second_job['id']}/recurrence/pause")
+
+    assert list_ids(list_jobs(admin_client, paused=True)) == [second_job["id"]]
+
+
+def test_list_can_omit_occurrences_after_the_next_one(admin_client, schedule_job):
+    job = schedule_job(recurrence=WEEKLY)
+
+    assert list_ids(list_jobs(admin_client, omitLaterOccurrences=True)) == [job["id"]]
 
 
 def test_list_filters_by_assignee(admin_client, job, schedule_job):

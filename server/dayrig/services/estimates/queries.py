@@ -23,6 +23,7 @@ from dayrig.services.visibility import select_visible_estimates, select_visible_
 SUMMARY_COLUMNS = (
     Estimate.id,
     Estimate.number,
+    Estimate.revision,
     Estimate.title,
     Estimate.status,
     Estimate.customer_id,

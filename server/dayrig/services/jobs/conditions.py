@@ -8,8 +8,10 @@ from sqlalchemy.orm import aliased
 from dayrig.domain.clock import get_day_start, get_utc_now
 from dayrig.domain.job_status import UNSTARTED_JOB_STATUSES, JobStatus
 from dayrig.domain.limits import MAX_JOB_DURATION_MIN
+from dayrig.domain.recurrence import RecurrenceStatus
 from dayrig.models.business import Business
 from dayrig.models.job import Job
+from dayrig.models.recurrence import Recurrence
 
 JOB_END = Job.start + func.make_interval(0, 0, 0, 0, 0, Job.duration_min)
 
@@ -36,3 +38,12 @@ def build_after_next_occurrence_condition() -> ColumnElement[bool]:
         earlier_job.start < Job.start,
         Job.started_at.is_(None),
     )
+
+
+def build_paused_condition() -> ColumnElement[bool]:
+    """Match the last occurrence of each paused recurrence."""
+    later_job = aliased(Job)
+    has_later_occurrence = exists().where(
+        later_job.recurrence_id == Job.recurrence_id, later_job.occurrence_date > Job.occurrence_date
+    )
+    return Job.recurrence.has(Recurrence.status == RecurrenceStatus.PAUSED) & ~has_later_occurrence

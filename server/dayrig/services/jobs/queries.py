@@ -11,7 +11,12 @@ from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.schemas.base import Page
 from dayrig.schemas.job import JobDetail, JobQuery, JobSummary
-from dayrig.services.jobs.conditions import build_ends_after_condition, build_unfinished_condition
+from dayrig.services.jobs.conditions import (
+    build_after_next_occurrence_condition,
+    build_ends_after_condition,
+    build_paused_condition,
+    build_unfinished_condition,
+)
 from dayrig.services.pagination import ItemT, fetch_page
 from dayrig.services.records import add_row_lock, get_record, lock_record
 from dayrig.services.visibility import select_visible_invoices, select_visible_jobs
@@ -50,6 +55,10 @@ def select_filtered_jobs(member: Member, query: JobQuery) -> Select[Job]:
         statement = statement.where(Job.assignee_id == query.assignee_id)
     if query.unfinished:
         statement = statement.where(build_unfinished_condition(member.business))
+    if query.paused:
+        statement = statement.where(build_paused_condition())
+    if query.omit_later_occurrences:
+        statement = statement.where(~build_after_next_occurrence_condition())
     if query.from_date:
         range_start = get_day_start(query.from_date, time_zone)
         statement = statement.where(
