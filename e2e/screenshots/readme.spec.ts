@@ -7,7 +7,7 @@ const STYLESHEET = `
   body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 24px; background: #cbd2db; }
   img { width: 390px; }`;
 
-test.use({ deviceScaleFactor: 2, viewport: { width: 390, height: 868 } });
+test.use({ deviceScaleFactor: 2 });
 
 test("the source of docs/images/screens.png", async ({ app, page }) => {
   const owner = await signInDemoUser("owner");
