@@ -15,13 +15,17 @@ def build_database_url(name: str) -> str:
     return make_url(DATABASE_URL).set(database=name).render_as_string(hide_password=False)
 
 
+def get_database_name(database_url: str) -> str:
+    return str(make_url(database_url).database)
+
+
 def connect_to_server(database_url: str) -> psycopg.Connection:
     url = make_url(database_url).set(drivername="postgresql", database="postgres")
     return psycopg.connect(url.render_as_string(hide_password=False), autocommit=True)
 
 
 def create_database_if_missing(database_url: str) -> None:
-    name = str(make_url(database_url).database)
+    name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             connection.execute(
@@ -30,9 +34,15 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = str(make_url(database_url).database)
+    name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
+def disable_synchronous_commit(database_url: str) -> None:
+    with connect_to_server(database_url) as connection:
+        name = sql.Identifier(get_database_name(database_url))
+        connection.execute(sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(name))
 
 
 def create_alembic_config(database_url: str) -> Config:
@@ -50,6 +60,7 @@ def create_temporary_database(purpose: str) -> Iterator[str]:
     database_url = build_database_url(f"dayrig_{purpose}_{secrets.token_hex(4)}")
     try:
         prepare_database(database_url)
+        disable_synchronous_commit(database_url)
         yield database_url
     finally:
         drop_database(database_url)

@@ -1,18 +1,34 @@
+import gc
+
 import pytest
+import time_machine
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
 from dayrig.app import create_app
 from dayrig.domain.permissions import Role
 from dayrig.services import background
+from dayrig.services.accounts.passwords import password_context
 from dev.api_client import ApiClient, serve_in_process
 from dev.configuration import create_dev_settings
 from dev.databases import create_temporary_database
 from dev.fakes.registry import create_fake_providers
 from tests.factories import create_admin_client, create_staff_client
+from tests.local_times import to_utc
+from tests.smtp_server import run_smtp_server
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_collection_finish():
+    # Imported modules and collected tests are never garbage, so collections need not traverse them.
+    gc.freeze()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def lower_password_hash_cost():
+    password_context.update(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")
@@ -40,7 +56,14 @@ def shared_app(settings, providers):
 
 
 @pytest.fixture
-def app(shared_app, settings, providers):
+def set_clock():
+    """Start on Monday, 2027-03-01, at 08:00 in New York. Return a function that moves to another local time."""
+    with time_machine.travel(to_utc("2027-03-01 08:00")) as traveller:
+        yield lambda local_time: traveller.move_to(to_utc(local_time))
+
+
+@pytest.fixture
+def app(shared_app, settings, providers, set_clock):
     yield shared_app
     vars(providers).update(vars(create_fake_providers(settings)))
     with shared_app.state.session_factory.begin() as session:
@@ -82,3 +105,9 @@ def dispatcher_client(admin_client):
 @pytest.fixture
 def technician_client(admin_client):
     return create_staff_client(admin_client, Role.TECHNICIAN)
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server

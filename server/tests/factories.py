@@ -93,3 +93,8 @@ def encode_image(size=(64, 48), image_format="jpeg", **save_options):
     output = BytesIO()
     Image.new("RGB", size, "teal").save(output, image_format, **save_options)
     return output.getvalue()
+
+
+def upload_logo(client):
+    """Return the URL path of the new logo."""
+    return client.put("/business/logo", files={"file": encode_image()}).json()["logoUrl"]

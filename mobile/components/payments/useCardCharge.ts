@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { playPaymentHaptic } from "@/components/payments/submitPayment";
-import { hasErrorCode, isRetryable } from "@/lib/api/errors";
+import { isRetryable } from "@/lib/api/errors";
 import type { ChargeInput, PaymentAttemptDetail } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
 import { describeError } from "@/lib/i18n/errors";
@@ -36,7 +36,7 @@ export function useCardCharge(target: PaymentTarget) {
     try {
       return toChargeState(await createCharge(charge));
     } catch (error) {
-      return isRetryable(error) || hasErrorCode(error, "request_in_progress")
+      return isRetryable(error)
         ? { status: "unknown", amountMinor: charge.amountMinor }
         : { status: "ready", errorMessage: describeError(error) };
     }

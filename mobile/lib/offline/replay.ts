@@ -22,7 +22,7 @@ let currentReplayer: Replayer | undefined;
 
 function isTemporaryFailure(error: unknown): boolean {
   const isUnauthenticated = error instanceof ApiError && error.status === 401;
-  return isRetryable(error) || isUnauthenticated || hasErrorCode(error, "request_in_progress");
+  return isRetryable(error) || isUnauthenticated;
 }
 
 /** Resolves with the refusal, or with undefined if the server has the write. Rejects on a temporary failure. */

@@ -37,3 +37,9 @@ def format_time(instant: datetime, time_zone: str, country: str) -> str:
     text = dates.format_time(instant, "short", ZoneInfo(time_zone), get_locale(country))
     # U+202F is outside the GSM 7-bit alphabet and would more than double a text's segment count.
     return text.replace("\u202f", " ")
+
+
+def format_arrival(arrival_minutes: int | None) -> str:
+    if arrival_minutes is None:
+        return "soon"
+    return "in about a minute" if arrival_minutes == 1 else f"in about {arrival_minutes} minutes"

@@ -6,3 +6,7 @@ from anyascii import anyascii
 def normalize_search_text(text: str) -> str:
     """Drop case, accents and punctuation. Stored text and queries both pass through here."""
     return re.sub(r"[^a-z0-9\s]", "", anyascii(text).lower())
+
+
+def has_same_words(first_text: str, second_text: str) -> bool:
+    return normalize_search_text(first_text).split() == normalize_search_text(second_text).split()

@@ -48,3 +48,7 @@ class Customer(BusinessRecord):
     def addresses(self) -> list[Address]:
         current_addresses = (address for address in self.all_addresses if not address.archived)
         return sorted(current_addresses, key=lambda address: address.position)
+
+    @property
+    def default_address(self) -> Address | None:
+        return next(iter(self.addresses), None)

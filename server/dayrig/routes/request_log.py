@@ -1,8 +1,11 @@
 import logging
 import time
+from collections.abc import Sequence
 from uuid import uuid4
 
+from fastapi.routing import iter_route_contexts
 from starlette.datastructures import MutableHeaders
+from starlette.routing import BaseRoute
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bind_contextvars
 
@@ -12,8 +15,13 @@ logger = logging.getLogger(__name__)
 class RequestLogMiddleware:
     """Logs each request by its route template, because paths hold tokens and query strings hold search terms."""
 
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, routes: Sequence[BaseRoute]) -> None:
         self.app = app
+        self.paths_by_route_id = {id(route.original_route): route.path for route in iter_route_contexts(routes)}
+
+    def get_route_path(self, route: BaseRoute | None) -> str | None:
+        """An HTTP route's own `path` lacks the prefixes of its parent routers. A WebSocket route's has them."""
+        return self.paths_by_route_id.get(id(route), getattr(route, "path", None))
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] == "lifespan":
@@ -37,8 +45,7 @@ class RequestLogMiddleware:
         finally:
             fields = {
                 "method": scope.get("method"),
-                # FastAPI exposes the route as declared, without the `/api/v1` prefix of its parent router.
-                "route": getattr(scope.get("route"), "path", None),
+                "route": self.get_route_path(scope.get("route")),
                 "status": status,
                 "duration_ms": round((time.perf_counter() - start_time) * 1000, 1),
             }

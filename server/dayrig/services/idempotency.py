@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from dayrig.domain.clock import get_utc_now
-from dayrig.domain.errors.requests import IdempotencyKeyReusedError, RequestInProgressError
+from dayrig.domain.errors.requests import IdempotencyKeyReusedError
 from dayrig.models.idempotency_record import IdempotencyRecord
 from dayrig.models.member import Member
 
@@ -35,6 +35,4 @@ def claim_idempotency_key(session: Session, member: Member, key: str, request_ha
     record = session.scalars(select(IdempotencyRecord).filter_by(member_id=member.id, key=key)).one()
     if record.request_hash != request_hash:
         raise IdempotencyKeyReusedError()
-    if record.status_code is None:
-        raise RequestInProgressError()
     return record

@@ -19,17 +19,11 @@ MAX_RETRY_DELAY = timedelta(hours=1)
 
 
 @dataclass(frozen=True)
-class TaskFailure:
-    error: Exception
-    will_retry: bool
-
-
-@dataclass(frozen=True)
 class TaskHandler:
     """Both callbacks receive the task's `argument`. Database changes of a failed `run` are rolled back."""
 
     run: Callable[[Session, str], None]
-    record_failure: Callable[[Session, str, TaskFailure], None] | None = None
+    record_failure: Callable[[Session, str, Exception], None] | None = None
     max_attempts: int = 8
 
 
@@ -76,8 +70,7 @@ def handle_task_error(session: Session, task: OutboxTask, handler: TaskHandler, 
 
     task.run_after = get_utc_now() + min(FIRST_RETRY_DELAY * 2 ** min(task.attempt_count, 10), MAX_RETRY_DELAY)
     task.attempt_count += 1
-    will_retry = task.attempt_count < handler.max_attempts and not isinstance(error, ProviderRejectedError)
     if handler.record_failure:
-        handler.record_failure(session, task.argument, TaskFailure(error, will_retry))
-    if not will_retry:
+        handler.record_failure(session, task.argument, error)
+    if task.attempt_count >= handler.max_attempts or isinstance(error, ProviderRejectedError):
         session.delete(task)

@@ -63,7 +63,7 @@ def apply_record_input(session: Session, member: Member, record: PricedRecord, r
     if record_input.address_id:
         record.address = get_address(record.customer, record_input.address_id)
     elif record.address not in record.customer.all_addresses:
-        record.address = next(iter(record.customer.addresses), None)
+        record.address = record.customer.default_address
     record.notes = record_input.notes
     apply_pricing(session, record, record_input)
 

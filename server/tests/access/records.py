@@ -5,6 +5,7 @@ from functools import cached_property
 from tests import factories
 from tests.bookings.factories import create_booking
 from tests.payments.factories import connect_payment_account, post_charge
+from tests.queries import list_notifications
 
 
 class Records:
@@ -81,7 +82,7 @@ class Records:
     @cached_property
     def notification(self):
         factories.create_approved_estimate(self.client)
-        return self.client.get_json("/notifications")["items"][0]
+        return list_notifications(self.client)[0]
 
     @cached_property
     def message(self):

@@ -12,7 +12,7 @@ from tests.factories import (
     create_sent_invoice,
     record_cash_payment,
 )
-from tests.payments.factories import fetch_invoice
+from tests.queries import fetch_invoice
 from tests.responses import get_error
 
 REALM_ID = "realm_test"

@@ -23,6 +23,11 @@ def test_accept_creates_unscheduled_job(dispatcher_client):
     job = accept_and_get_job(dispatcher_client, create_booking(dispatcher_client, preferredDate="2090-03-03"))
 
     assert (job["status"], job["bookedOnline"], job["preferredDate"]) == ("unscheduled", True, "2090-03-03")
+
+
+def test_job_takes_title_and_notes_from_request(dispatcher_client):
+    job = accept_and_get_job(dispatcher_client, create_booking(dispatcher_client, preferredDate="2090-03-03"))
+
     assert (job["title"], job["notes"]) == ("No hot water", "No hot water. The heater is old.")
 
 

@@ -4,10 +4,15 @@ from tests.factories import create_admin_client
 from tests.responses import get_error, list_error_fields
 
 
-def test_qr_code_and_snippet_hold_the_url(admin_client):
+def test_qr_code_holds_the_url(admin_client):
     link = admin_client.get_json("/booking-link")
 
     assert link["qrCode"]["text"] == link["url"]
+
+
+def test_snippet_holds_the_url(admin_client):
+    link = admin_client.get_json("/booking-link")
+
     assert link["embedSnippet"].startswith(f'<iframe src="{link["url"]}"')
 
 

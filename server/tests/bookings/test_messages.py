@@ -1,5 +1,6 @@
 from tests.bookings.factories import create_booking
 from tests.factories import create_customer
+from tests.queries import list_notifications
 
 
 def list_recipients(sender):
@@ -19,7 +20,7 @@ def test_request_is_pushed_to_admin(admin_client, providers, drain_outbox):
 def test_technician_is_not_notified(admin_client, technician_client):
     create_booking(admin_client)
 
-    assert technician_client.get_json("/notifications")["items"] == []
+    assert list_notifications(technician_client) == []
 
 
 def test_request_is_acknowledged_by_email(admin_client, providers, drain_outbox):

@@ -7,7 +7,7 @@ from fastapi.testclient import TestClient
 from dayrig.app import create_app
 from tests.bookings.factories import BOOKING_FORM, get_booking_url, list_bookings, submit_booking
 from tests.concurrency import run_concurrently
-from tests.factories import create_sent_estimate, create_sent_invoice, encode_image, record_cash_payment
+from tests.factories import create_sent_estimate, create_sent_invoice, record_cash_payment, upload_logo
 
 
 def exhaust_rate_limit(client):
@@ -113,7 +113,7 @@ def test_booking_pages_may_be_framed(admin_client, suffix):
 
 
 def test_form_has_link_preview_tags(admin_client):
-    logo_url = admin_client.put("/business/logo", files={"file": encode_image()}).json()["logoUrl"]
+    logo_url = upload_logo(admin_client)
 
     page = admin_client.get(get_booking_url(admin_client)).text
 

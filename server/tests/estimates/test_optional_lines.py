@@ -70,8 +70,11 @@ def test_refused_approval_keeps_selection(anonymous_client, estimate):
     assert "Approve $122.00" in submit_approval(anonymous_client, estimate, selectedLineIndexes=[1], signerName="").text
 
 
-def test_signature_covers_selection(approved):
+def test_approval_stores_selection(approved):
     assert [line["selected"] for line in approved["lineItems"]] == [False, True, False]
+
+
+def test_signature_covers_selection(approved):
     assert approved["signature"]["signedTotalMinor"] == 12_200
 
 

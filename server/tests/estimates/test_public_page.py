@@ -22,10 +22,15 @@ def get_status(client, estimate):
     return client.get_json(f"/estimates/{estimate['id']}")["status"]
 
 
-def test_signed_approval_approves_estimate_and_creates_unscheduled_job(admin_client, anonymous_client, estimate):
+def test_signed_approval_approves_estimate(admin_client, anonymous_client, estimate):
     submit_approval(anonymous_client, estimate)
 
     assert get_status(admin_client, estimate) == "approved"
+
+
+def test_signed_approval_creates_unscheduled_job(admin_client, anonymous_client, estimate):
+    submit_approval(anonymous_client, estimate)
+
     assert [job["status"] for job in admin_client.get_json("/jobs")["items"]] == ["unscheduled"]
 
 

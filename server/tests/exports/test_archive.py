@@ -6,15 +6,12 @@ from tests.factories import (
     create_sent_invoice,
     encode_image,
     record_cash_payment,
+    upload_logo,
 )
 
 
 def list_paths_containing(archive, text):
     return [path for path, content in archive.items() if text.encode() in content]
-
-
-def upload_logo(client):
-    return client.put("/business/logo", files={"file": encode_image()}).json()["logoUrl"]
 
 
 def test_archive_holds_rows_of_business_tables(admin_client):

@@ -36,6 +36,23 @@ def test_titles_and_totals_are_reported_by_row(admin_client):
     assert list_row_reports(result) == [(row, "skipped", "not_a_record") for row in (1, 7, 8)]
 
 
+@pytest.mark.parametrize(
+    "footer",
+    ["Run 3/4/27 9:15,Page 1", '"Thursday, March 4, 2027 09:15 AM",Accrual basis', "Exported on,2027-03-04"],
+)
+def test_timestamp_footer_with_second_cell_is_not_a_customer(admin_client, footer):
+    result = import_customers(admin_client, f"Name,Phone\nAda Quinn,2025550171\n{footer}\n")
+
+    assert list_row_reports(result) == [(3, "skipped", "not_a_record")]
+
+
+@pytest.mark.parametrize(
+    "rows", ["2027-03-01,Ada Quinn,\n2027-03-04,Birch Spa,", ",Ada Quinn,\n2027-03-04,Birch Spa,2025550171"]
+)
+def test_last_customer_may_start_with_a_date(admin_client, rows):
+    assert list_names(import_customers(admin_client, f"Created,Name,Phone\n{rows}")) == ["Ada Quinn", "Birch Spa"]
+
+
 def test_separator_line_is_not_a_customer(admin_client):
     assert list_names(import_customers(admin_client, "Name,Phone\nAda Quinn,2025550171\n=====\n")) == ["Ada Quinn"]
 
@@ -70,7 +87,9 @@ def test_unclosed_quote_names_its_row(admin_client):
     assert (response.json()["code"], response.json()["details"]) == ("import_malformed_row", {"row": 3})
 
 
-@pytest.mark.parametrize("content", ["", "\n\n", "Name,Phone\n"])
+@pytest.mark.parametrize(
+    "content", ["", "\n\n", "Name,Phone\n", "Spring round 2027\n", "Spring round,,\nPrinted 3/4/27,,\n"]
+)
 def test_file_without_records_is_refused(admin_client, content):
     assert get_error(post_import(admin_client, content)) == (422, "import_empty")
 
@@ -84,6 +103,14 @@ def test_row_limit_is_named(admin_client):
     error = post_import(admin_client, "Name\n" + "Ada Quinn\n" * (MAX_IMPORT_ROWS + 1)).json()
 
     assert (error["code"], error["details"]) == ("import_too_many_rows", {"limit": 50_000})
+
+
+def test_workbook_past_row_limit_is_refused_without_parsing(admin_client, monkeypatch):
+    monkeypatch.setattr("dayrig.services.imports.workbooks.MAX_SOURCE_ROW_COUNT", 2)
+    monkeypatch.setattr("openpyxl.load_workbook", None)
+    content = encode_workbook([["Name", "Tel"], ["Ada Quinn", 2025550171], ["Birch Spa"]])
+
+    assert get_error(post_import(admin_client, content)) == (422, "import_too_many_rows")
 
 
 def test_size_limit_is_named(admin_client):

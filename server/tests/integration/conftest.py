@@ -1,13 +1,11 @@
 import pytest
 
 from dev.processes import build_environment
-from tests.smtp_server import run_smtp_server
 
 
 @pytest.fixture
-def smtp_server():
-    with run_smtp_server() as server:
-        yield server
+def set_clock():
+    """Keep the real clock, which the server processes read."""
 
 
 @pytest.fixture

@@ -79,7 +79,14 @@ def post_sign_up(client, forwarded_for):
 def test_log_has_route_template(client, log_path):
     response = client.get(f"/customers/{uuid4()}")
 
-    assert wait_for_log_field(log_path, response, "route") == "/customers/{id}"
+    assert wait_for_log_field(log_path, response, "route") == "/api/v1/customers/{id}"
+
+
+def test_log_has_websocket_route(api_server, log_path):
+    with connect(f"ws://127.0.0.1:{api_server.port}/api/v1/live", proxy=None):
+        pass
+
+    assert wait_until(lambda: '"route": "/api/v1/live"' in log_path.read_text())
 
 
 def test_log_has_no_link_token(client, log_path):

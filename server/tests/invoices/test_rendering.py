@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.factories import build_line, create_admin_client, create_sent_invoice, encode_image
+from tests.factories import build_line, create_admin_client, create_sent_invoice, upload_logo
 
 
 def fetch_public_page(client, invoice):
@@ -37,7 +37,7 @@ def test_yen_amounts_have_no_decimals(app):
 
 
 def test_printable_inlines_every_resource(admin_client):
-    admin_client.put("/business/logo", files={"file": encode_image()})
+    upload_logo(admin_client)
 
     html = fetch_printable(admin_client, create_sent_invoice(admin_client))
 

@@ -3,6 +3,7 @@ import pytest
 from tests.concurrency import run_concurrently
 from tests.factories import build_line, build_update, create_customer, create_job
 from tests.invoices.factories import create_completed_job
+from tests.queries import fetch_invoice
 from tests.responses import get_error
 
 
@@ -70,7 +71,7 @@ def test_job_with_draft_is_billed_by_issuing_that_draft(admin_client, customer_i
 
     bill_jobs(admin_client, jobs)
 
-    issued = admin_client.get_json(f"/invoices/{draft['id']}")
+    issued = fetch_invoice(admin_client, draft)
     assert (issued["status"], issued["jobId"]) == ("sent", jobs[0]["id"])
 
 

@@ -1,16 +1,8 @@
 import pytest
-import time_machine
 
 from dayrig.domain.permissions import Role
 from tests.factories import create_job, create_staff_client
-from tests.jobs.support import to_utc
-
-
-@pytest.fixture(autouse=True)
-def set_clock():
-    """Start on Monday, 2027-03-01, at 08:00 in New York. Return a function that moves to another local time."""
-    with time_machine.travel(to_utc("2027-03-01 08:00")) as traveller:
-        yield lambda local_time: traveller.move_to(to_utc(local_time))
+from tests.local_times import to_utc
 
 
 @pytest.fixture

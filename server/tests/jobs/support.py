@@ -1,16 +1,6 @@
-from datetime import UTC, datetime
-from zoneinfo import ZoneInfo
+from tests.local_times import to_local, to_utc
 
-TIME_ZONE = ZoneInfo("America/New_York")
 WEEKLY = {"frequency": "weekly"}
-
-
-def to_utc(local_time):
-    return f"{datetime.fromisoformat(local_time).replace(tzinfo=TIME_ZONE).astimezone(UTC):%Y-%m-%dT%H:%M:%SZ}"
-
-
-def to_local(instant):
-    return f"{datetime.fromisoformat(instant).astimezone(TIME_ZONE):%Y-%m-%d %H:%M}"
 
 
 def get_job(client, job):
@@ -36,15 +26,6 @@ def list_scheduled_starts(client):
 def list_scheduled_days(client):
     """Return the month and day of each scheduled job, such as "03-01"."""
     return [start[5:10] for start in list_scheduled_starts(client)]
-
-
-def list_notifications(client):
-    """Newest first."""
-    return client.get_json("/notifications")["items"]
-
-
-def list_notification_titles(client):
-    return [notification["title"] for notification in list_notifications(client)]
 
 
 def move_job(client, job, local_time, **fields):

@@ -5,7 +5,8 @@ from PIL import Image
 
 from tests.concurrency import run_concurrently
 from tests.factories import STROKES, encode_image
-from tests.jobs.support import cancel_job, get_job, list_ids, reassign_job, to_local, to_utc
+from tests.jobs.support import cancel_job, get_job, list_ids, reassign_job
+from tests.local_times import to_local, to_utc
 from tests.responses import get_error
 
 

@@ -23,12 +23,19 @@ def test_unscheduled_jobs_are_counted(admin_client, job):
     assert admin_client.get_json("/attention")["unscheduledJobCount"] == 1
 
 
-def test_open_job_that_ended_before_today_is_unfinished(admin_client, job, schedule_job, set_clock):
+def test_open_job_that_ended_before_today_is_counted_as_unfinished(admin_client, job, schedule_job, set_clock):
     complete_job(admin_client, schedule_job("2027-03-01 11:00"))
     schedule_job("2027-03-01 23:30")
     set_clock("2027-03-02 00:10")
 
     assert admin_client.get_json("/attention")["unfinishedJobCount"] == 1
+
+
+def test_open_job_that_ended_before_today_is_listed_as_unfinished(admin_client, job, schedule_job, set_clock):
+    complete_job(admin_client, schedule_job("2027-03-01 11:00"))
+    schedule_job("2027-03-01 23:30")
+    set_clock("2027-03-02 00:10")
+
     assert list_ids(list_jobs(admin_client, unfinished=True)) == [job["id"]]
 
 

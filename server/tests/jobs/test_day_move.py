@@ -1,11 +1,7 @@
 from tests.factories import create_customer
-from tests.jobs.support import (
-    list_ids,
-    list_notification_titles,
-    list_scheduled_starts,
-    set_status,
-    to_local,
-)
+from tests.jobs.support import list_ids, list_scheduled_starts, set_status
+from tests.local_times import to_local
+from tests.queries import list_notification_titles
 from tests.responses import get_error
 
 SELECTION = {"fromDate": "2027-03-01", "toDate": "2027-03-02"}
@@ -55,6 +51,11 @@ def test_overlap_on_the_new_day_needs_confirmation(admin_client, job, schedule_j
     schedule_job("2027-03-02 09:30")
 
     assert get_error(move_day(admin_client)) == (409, "job_overlap")
+
+
+def test_confirmed_overlap_on_the_new_day_is_accepted(admin_client, job, schedule_job):
+    schedule_job("2027-03-02 09:30")
+
     assert move_day(admin_client, confirmOverlap=True).status_code == 200
 
 

@@ -1,17 +1,16 @@
-from tests.jobs.support import (
-    WEEKLY,
-    cancel_job,
-    list_notification_titles,
-    list_notifications,
-    move_job,
-    reassign_job,
-)
+from tests.jobs.support import WEEKLY, cancel_job, move_job, reassign_job
+from tests.queries import list_notification_titles, list_notifications
 
 
-def test_assignment_notification_describes_and_opens_the_job(technician_client, job):
+def test_assignment_notification_describes_the_job(technician_client, job):
     [notification] = list_notifications(technician_client)
 
     assert notification["body"] == "Leak repair · Maple Street Bakery · March 1, 2027 at 9:00 AM"
+
+
+def test_assignment_notification_opens_the_job(technician_client, job):
+    [notification] = list_notifications(technician_client)
+
     assert (notification["targetType"], notification["targetId"]) == ("job", job["id"])
 
 

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories import create_job
-from tests.jobs.support import cancel_job, complete_job, set_status, to_local, to_utc
+from tests.jobs.support import cancel_job, complete_job, set_status
+from tests.local_times import to_local, to_utc
 from tests.responses import get_error
 
 

@@ -11,8 +11,8 @@ from tests.jobs.support import (
     list_scheduled_starts,
     move_job,
     set_status,
-    to_utc,
 )
+from tests.local_times import to_utc
 from tests.responses import get_error
 
 FOUR_WEEKS = WEEKLY | {"occurrenceCount": 4}

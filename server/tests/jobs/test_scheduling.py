@@ -10,8 +10,8 @@ from tests.jobs.support import (
     list_scheduled_starts,
     move_job,
     set_status,
-    to_utc,
 )
+from tests.local_times import to_utc
 from tests.responses import get_error
 
 

@@ -5,6 +5,7 @@ import time_machine
 
 from tests.concurrency import run_concurrently
 from tests.factories import create_sent_invoice, encode_image
+from tests.queries import fetch_invoice
 from tests.responses import get_error
 
 
@@ -21,7 +22,7 @@ def post_cash(client, invoice, key, amount_minor=4_000):
 def test_double_tap_records_one_payment(admin_client, invoice):
     run_concurrently(*[lambda: post_cash(admin_client, invoice, "tap")] * 2)
 
-    assert admin_client.get_json(f"/invoices/{invoice['id']}")["paidMinor"] == 4_000
+    assert fetch_invoice(admin_client, invoice)["paidMinor"] == 4_000
 
 
 def test_duplicate_gets_first_response(admin_client, invoice):
@@ -62,7 +63,7 @@ def test_key_expires_after_30_days(admin_client, invoice):
 
 
 def test_retried_upload_is_stored_once(admin_client):
-    def upload_logo():
+    def put_logo():
         return admin_client.put("/business/logo", files={"file": encode_image()}, headers={"Idempotency-Key": "logo"})
 
-    assert upload_logo().json()["logoUrl"] == upload_logo().json()["logoUrl"]
+    assert put_logo().json()["logoUrl"] == put_logo().json()["logoUrl"]

@@ -3,9 +3,11 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from dayrig.domain.clock import get_utc_now
 from dayrig.providers.errors import ProviderRejectedError, ProviderUnavailableError
 from tests.concurrency import run_concurrently
 from tests.factories import create_sent_invoice
+from tests.queries import fetch_invoice
 
 
 @pytest.fixture
@@ -21,7 +23,7 @@ def fail_first_delivery(admin_client, providers, drain_outbox):
 
 
 def get_delivery_state(client, invoice):
-    message = client.get_json(f"/invoices/{invoice['id']}")["messages"][0]
+    message = fetch_invoice(client, invoice)["messages"][0]
     return message["status"], message["failure"]
 
 
@@ -41,9 +43,9 @@ def test_first_failure_is_visible(admin_client, fail_first_delivery):
 
 
 def test_retry_waits_for_backoff(providers, drain_outbox, fail_first_delivery):
-    fail_first_delivery(ProviderUnavailableError())
-
-    drain_outbox()
+    with time_machine.travel(get_utc_now(), tick=False):
+        fail_first_delivery(ProviderUnavailableError())
+        drain_outbox()
 
     assert providers.email_sender.messages == []
 

@@ -4,7 +4,6 @@ import pytest
 
 from dayrig.providers.email_sender import OutgoingEmail, SmtpEmailSender
 from dayrig.providers.errors import ProviderUnavailableError
-from tests.smtp_server import run_smtp_server
 
 EMAIL = OutgoingEmail(
     to="bakery@example.com",
@@ -14,12 +13,6 @@ EMAIL = OutgoingEmail(
     text="Plain",
     html="<p>Rich</p>",
 )
-
-
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as server:
-        yield server
 
 
 def create_sender(settings, port, ca_file):

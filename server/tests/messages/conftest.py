@@ -1,18 +1,10 @@
-from datetime import datetime
-from zoneinfo import ZoneInfo
-
 import pytest
 
 
 @pytest.fixture(autouse=True)
-def set_clock(time_machine):
-    """Takes a time in America/New_York. Every test starts at noon on 2027-11-01, in daylight saving time."""
-
-    def move_to_local_time(text):
-        time_machine.move_to(datetime.fromisoformat(text).replace(tzinfo=ZoneInfo("America/New_York")).timestamp())
-
-    move_to_local_time("2027-11-01 12:00")
-    return move_to_local_time
+def start_before_clock_change(set_clock):
+    """Daylight saving time ends on 2027-11-07."""
+    set_clock("2027-11-01 12:00")
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ LATER_START = "2027-11-03T15:00:00-04:00"
 
 
 @pytest.fixture(autouse=True)
-def set_lead_times(set_clock, admin_client):
+def set_lead_times(start_before_clock_change, admin_client):
     for channel in ("sms", "email", "push"):
         update_rule(admin_client, "job_reminder", channel, leadMinutes=60)
 

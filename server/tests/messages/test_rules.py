@@ -3,6 +3,7 @@ import pytest
 from dayrig.domain.sms_segments import count_sms_segments
 from tests.factories import create_invoice, create_sent_invoice, record_cash_payment
 from tests.messages.rules import get_rule_path, list_rules, update_rule
+from tests.queries import list_notifications
 from tests.responses import get_error
 
 
@@ -110,4 +111,4 @@ def test_disabled_push_rule_leaves_in_app_notification(admin_client, dispatcher_
 
     receive_payment()
 
-    assert (providers.push_sender.messages, len(dispatcher_client.get_json("/notifications")["items"])) == ([], 1)
+    assert (providers.push_sender.messages, len(list_notifications(dispatcher_client))) == ([], 1)

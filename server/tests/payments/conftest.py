@@ -5,7 +5,8 @@ import pytest
 from dayrig.domain.payments import ChargeStatus
 from dev.fakes.payment_gateway import TIMEOUT_CARD
 from tests.factories import create_sent_invoice
-from tests.payments.factories import WEBHOOK_URL, connect_payment_account, fetch_invoice, get_first_charge, post_charge
+from tests.payments.factories import WEBHOOK_URL, connect_payment_account, get_first_charge, post_charge
+from tests.queries import fetch_invoice
 
 
 @pytest.fixture

@@ -9,10 +9,6 @@ def connect_payment_account(client):
     return client
 
 
-def fetch_invoice(client, invoice):
-    return client.get_json(f"/invoices/{invoice['id']}")
-
-
 def post_charge(client, invoice, card=SUCCESS_CARD, idempotency_key=None, **fields):
     body = {
         "method": "card_app",
@@ -35,7 +31,3 @@ def pay_on_web(client, document, card=SUCCESS_CARD, amount_minor=None):
 
 def get_first_charge(gateway):
     return next(iter(gateway.charges.values()))
-
-
-def list_notification_kinds(client):
-    return [notification["kind"] for notification in client.get_json("/notifications")["items"]]

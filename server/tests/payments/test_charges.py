@@ -3,13 +3,8 @@ import pytest
 from dayrig.providers.errors import ProviderRejectedError
 from dev.fakes.payment_gateway import DECLINE_CARD
 from tests.factories import build_update, create_invoice, create_job, record_cash_payment
-from tests.payments.factories import (
-    ACCOUNT_ID,
-    fetch_invoice,
-    get_first_charge,
-    list_notification_kinds,
-    post_charge,
-)
+from tests.payments.factories import ACCOUNT_ID, get_first_charge, post_charge
+from tests.queries import fetch_invoice, list_notification_kinds
 from tests.responses import get_error
 
 

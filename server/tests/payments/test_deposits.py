@@ -15,7 +15,8 @@ from tests.factories import (
     create_sent_estimate,
 )
 from tests.invoices.factories import complete_job
-from tests.payments.factories import fetch_invoice, list_notification_kinds, pay_on_web
+from tests.payments.factories import pay_on_web
+from tests.queries import fetch_invoice, list_notification_kinds
 from tests.responses import get_error
 
 
@@ -161,10 +162,21 @@ def test_deposit_blocks_customer_deletion(admin_client, draft):
     assert admin_client.delete(f"/customers/{draft['customerId']}").status_code == 409
 
 
-def test_draft_with_refunded_deposit_can_be_voided_but_not_deleted(admin_client, draft):
+def test_unconfirmed_deposit_blocks_customer_deletion(admin_client, anonymous_client, estimate):
+    pay_on_web(anonymous_client, estimate, amount_minor=2_500)
+
+    assert get_error(admin_client.delete(f"/customers/{estimate['customerId']}")) == (409, "customer_has_open_invoices")
+
+
+def test_draft_with_refunded_deposit_cannot_be_deleted(admin_client, draft):
     admin_client.post_json(f"/payments/{draft['payments'][0]['id']}/refund")
 
     assert get_error(admin_client.delete(f"/invoices/{draft['id']}")) == (409, "document_not_deletable")
+
+
+def test_draft_with_refunded_deposit_can_be_voided(admin_client, draft):
+    admin_client.post_json(f"/payments/{draft['payments'][0]['id']}/refund")
+
     assert admin_client.post_json(f"/invoices/{draft['id']}/void")["status"] == "void"
 
 

@@ -7,7 +7,8 @@ import uvicorn
 from dayrig.app import create_app
 from dev.fakes.payment_gateway import FakePaymentGateway
 from dev.processes import wait_until
-from tests.payments.factories import fetch_invoice, pay_on_web
+from tests.payments.factories import pay_on_web
+from tests.queries import fetch_invoice
 
 
 @pytest.fixture

@@ -6,7 +6,8 @@ import time_machine
 from dayrig.services.payments.web_charges import MAX_WEB_DECLINES
 from dev.fakes.payment_gateway import DECLINE_CARD
 from tests.factories import build_line, build_update, create_admin_client, create_sent_invoice, record_cash_payment
-from tests.payments.factories import connect_payment_account, fetch_invoice, get_first_charge, pay_on_web, post_charge
+from tests.payments.factories import connect_payment_account, get_first_charge, pay_on_web, post_charge
+from tests.queries import fetch_invoice
 
 
 @pytest.fixture

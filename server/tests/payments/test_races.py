@@ -8,7 +8,7 @@ from tests.concurrency import run_concurrently
 from tests.payments.factories import pay_on_web, post_charge
 
 
-def raise_crash():
+def simulate_crash():
     raise RuntimeError("Simulated crash")
 
 
@@ -31,7 +31,7 @@ def run_during_charge(gateway, monkeypatch):
 
 @pytest.fixture
 def crashed_request_key(admin_client, invoice, run_during_charge):
-    run_during_charge(raise_crash)
+    run_during_charge(simulate_crash)
     with pytest.raises(RuntimeError, match="Simulated crash"):
         post_charge(admin_client, invoice, idempotency_key="tap")
     return "tap"

@@ -2,6 +2,7 @@ import pytest
 
 from tests.concurrency import run_concurrently
 from tests.factories import create_customer, create_invoice, create_sent_invoice, record_cash_payment
+from tests.queries import fetch_invoice
 from tests.responses import get_error, list_error_fields
 
 
@@ -51,7 +52,7 @@ def test_concurrent_payments_never_exceed_total(admin_client):
 
     run_concurrently(*[lambda: post_payment(admin_client, invoice, 4_000)] * 4)
 
-    assert admin_client.get_json(f"/invoices/{invoice['id']}")["paidMinor"] == 8_000
+    assert fetch_invoice(admin_client, invoice)["paidMinor"] == 8_000
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,8 @@ import pytest
 from dayrig.providers.errors import ProviderRejectedError, ProviderUnavailableError
 from tests.concurrency import run_concurrently
 from tests.factories import record_cash_payment
-from tests.payments.factories import fetch_invoice, get_first_charge, post_charge
+from tests.payments.factories import get_first_charge, post_charge
+from tests.queries import fetch_invoice, list_notifications
 from tests.responses import get_error
 
 
@@ -86,4 +87,4 @@ def test_admin_is_notified_when_pending_refund_is_refused(admin_client, gateway,
 
     run_scan("pending_payments")
 
-    assert admin_client.get_json("/notifications")["items"][0]["title"] == "A refund on invoice 1 did not go through"
+    assert list_notifications(admin_client)[0]["title"] == "A refund on invoice 1 did not go through"

@@ -4,7 +4,8 @@ import pytest
 
 from dev.fakes.payment_gateway import DECLINE_CARD, SIGNATURE_HEADER
 from tests.concurrency import run_concurrently
-from tests.payments.factories import WEBHOOK_URL, fetch_invoice, get_first_charge, list_notification_kinds, post_charge
+from tests.payments.factories import WEBHOOK_URL, get_first_charge, post_charge
+from tests.queries import fetch_invoice, list_notification_kinds
 from tests.responses import get_error
 
 

@@ -5,8 +5,9 @@ import time_machine
 from dev.api_client import sign_in
 from dev.demo.logins import DEMO_PASSWORD, OWNER
 from dev.demo.seed import seed_demo_business
+from tests.bookings.factories import get_booking_url
 from tests.database_search import dump_tables, list_tables_containing
-from tests.factories import PASSWORD, create_approved_estimate, create_sent_invoice, encode_image
+from tests.factories import PASSWORD, create_approved_estimate, create_sent_invoice, upload_logo
 from tests.responses import get_error
 
 
@@ -44,7 +45,9 @@ def test_deletion_stops_public_links(admin_client, anonymous_client):
     assert [anonymous_client.get(url).status_code for url in urls] == [404, 404]
 
 
-def test_deletion_stops_booking(admin_client, anonymous_client, booking_url):
+def test_deletion_stops_booking(admin_client, anonymous_client):
+    booking_url = get_booking_url(admin_client)
+
     delete_business(admin_client)
 
     assert anonymous_client.get(booking_url).status_code == 404
@@ -78,7 +81,7 @@ def test_purge_leaves_exactly_the_rows_and_files_of_other_businesses(
         return dump_tables(session_factory), set(settings.storage_directory.rglob("*"))
 
     create_approved_estimate(admin_client)
-    admin_client.put("/business/logo", files={"file": encode_image()})
+    upload_logo(admin_client)
     expected = take_snapshot()
     seed_demo_business(app)
 

@@ -5,7 +5,9 @@ import pytest
 
 from dayrig.domain.clock import get_utc_now
 from tests import factories
+from tests.bookings.factories import list_bookings, submit_booking
 from tests.database_search import list_tables_containing
+from tests.queries import fetch_invoice
 from tests.responses import get_error
 
 NAME, PHONE, EMAIL, ADDRESS = "Zelda Quillfeather", "+12025550188", "zq@example.com", "77 Juniper Hollow"
@@ -69,11 +71,11 @@ def recurring_job(admin_client, technician_client, record_fields):
 
 
 @pytest.fixture
-def bookings(admin_client, customer, booking_url):
+def bookings(admin_client, customer):
     form = {"name": NAME, "phone": PHONE, "email": EMAIL, "address": ADDRESS, "serviceText": NOTES}
     for _ in range(3):
-        admin_client.post(booking_url, data=form | {"serviceText": f"{NOTES} {uuid4()}"}).raise_for_status()
-    accepted, declined, unanswered = admin_client.get_json("/bookings")["items"]
+        submit_booking(admin_client, **form | {"serviceText": f"{NOTES} {uuid4()}"}).raise_for_status()
+    accepted, declined, unanswered = list_bookings(admin_client)
     admin_client.post_json(f"/bookings/{accepted['id']}/accept")
     admin_client.post_json(f"/bookings/{declined['id']}/decline", message=f"Sorry, {NAME}")
     return accepted, declined, unanswered
@@ -98,14 +100,14 @@ def test_photo_files_are_deleted(admin_client, recurring_job, settings, drain_ou
 def test_invoice_keeps_amounts(admin_client, paid_invoice):
     erase_customer(admin_client, paid_invoice["customerId"])
 
-    invoice = admin_client.get_json(f"/invoices/{paid_invoice['id']}")
+    invoice = fetch_invoice(admin_client, paid_invoice)
     assert (invoice["status"], invoice["totalMinor"], invoice["paidMinor"]) == ("paid", 10_000, 10_000)
 
 
 def test_line_keeps_what_was_sold(admin_client, paid_invoice):
     erase_customer(admin_client, paid_invoice["customerId"])
 
-    [line] = admin_client.get_json(f"/invoices/{paid_invoice['id']}")["lineItems"]
+    [line] = fetch_invoice(admin_client, paid_invoice)["lineItems"]
     assert line["description"] == "Leak repair for [erased], [erased]"
 
 
@@ -121,7 +123,7 @@ def test_customer_with_same_email_keeps_messages(admin_client, customer):
 
     erase_customer(admin_client, customer["id"])
 
-    assert admin_client.get_json(f"/invoices/{invoice['id']}")["messages"] == invoice["messages"]
+    assert fetch_invoice(admin_client, invoice)["messages"] == invoice["messages"]
 
 
 def test_deleted_customer_can_be_erased(admin_client, customer, session_factory):

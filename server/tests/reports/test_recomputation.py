@@ -19,7 +19,7 @@ from tests.factories import create_customer
 from tests.reports.records import NOW, draw_estimate, draw_invoice, draw_job, insert_records, periods, time_zones
 
 # Examples can share a fixture, because each one's rows are rolled back.
-share_fixtures = settings(
+RECOMPUTATION_SETTINGS = settings(
     max_examples=60, suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow]
 )
 invoice_lists = st.lists(draw_invoice(), max_size=8)
@@ -60,7 +60,7 @@ def get_age(overdue_days):
     return next((age for max_days, age in ages.items() if overdue_days <= max_days), "over_90_days")
 
 
-@share_fixtures
+@RECOMPUTATION_SETTINGS
 @given(invoice_lists, time_zones, periods, st.sampled_from(ReportInterval))
 def test_revenue_equals_recomputation(summarize_records, invoices, time_zone, period, interval):
     summary = summarize_records(invoices, time_zone, period, interval)
@@ -72,7 +72,7 @@ def test_revenue_equals_recomputation(summarize_records, invoices, time_zone, pe
         assert bucket.revenue_minor == recompute_revenue(invoices, time_zone, bucket.from_date, bucket.to_date)
 
 
-@share_fixtures
+@RECOMPUTATION_SETTINGS
 @given(periods, st.sampled_from(ReportInterval))
 def test_buckets_partition_the_range(summarize_records, period, interval):
     buckets = summarize_records([], "UTC", period, interval).revenue_buckets
@@ -81,7 +81,7 @@ def test_buckets_partition_the_range(summarize_records, period, interval):
     assert all(second.from_date - first.to_date == timedelta(days=1) for first, second in pairwise(buckets))
 
 
-@share_fixtures
+@RECOMPUTATION_SETTINGS
 @given(invoice_lists, time_zones, periods)
 def test_outstanding_equals_recomputation(summarize_records, invoices, time_zone, period):
     today = NOW.astimezone(ZoneInfo(time_zone)).date()
@@ -98,7 +98,7 @@ def test_outstanding_equals_recomputation(summarize_records, invoices, time_zone
     assert summary.overdue_minor == expected_balances.total() - expected_balances["not_due"]
 
 
-@share_fixtures
+@RECOMPUTATION_SETTINGS
 @given(invoice_lists, time_zones, periods)
 def test_invoiced_amounts_equal_recomputation(summarize_records, invoices, time_zone, period):
     issued = [item for item in invoices if is_within(item.issued_at, time_zone, *period) and not item.voided_at]
@@ -109,7 +109,7 @@ def test_invoiced_amounts_equal_recomputation(summarize_records, invoices, time_
     assert summary.invoiced_minor == sum(invoice.total_minor for invoice in issued)
 
 
-@share_fixtures
+@RECOMPUTATION_SETTINGS
 @given(st.data(), time_zones, periods)
 def test_approvals_equal_recomputation(admin_client, summarize_records, data, time_zone, period):
     estimates = data.draw(st.lists(draw_estimate(UUID(admin_client.get_member_id())), max_size=12))
@@ -121,7 +121,7 @@ def test_approvals_equal_recomputation(admin_client, summarize_records, data, ti
     assert summary.approved_estimate_count == sum(estimate.status == "approved" for estimate in sent)
 
 
-@share_fixtures
+@RECOMPUTATION_SETTINGS
 @given(st.data(), time_zones, periods)
 def test_job_counts_equal_recomputation(admin_client, technician_client, summarize_records, data, time_zone, period):
     assignee_ids = [UUID(client.get_member_id()) for client in (admin_client, technician_client)]

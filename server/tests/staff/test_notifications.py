@@ -2,6 +2,7 @@ import pytest
 
 from dev.api_client import sign_in
 from tests.factories import PASSWORD, create_job
+from tests.queries import list_notifications
 
 PUSH_TOKEN = "device-token"
 
@@ -20,10 +21,6 @@ def deliver_pushes(providers, drain_outbox):
         return providers.push_sender.messages
 
     return drain_and_list_pushes
-
-
-def list_notifications(client):
-    return client.get_json("/notifications")["items"]
 
 
 def count_unread(client):

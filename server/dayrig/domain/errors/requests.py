@@ -1,4 +1,4 @@
-from dayrig.domain.errors.base import ConflictError, InvalidInputError
+from dayrig.domain.errors.base import InvalidInputError
 
 
 class InvalidCursorError(InvalidInputError):
@@ -10,11 +10,6 @@ class InvalidCursorError(InvalidInputError):
 class IdempotencyKeyReusedError(InvalidInputError):
     code = "idempotency_key_reused"
     message = "Idempotency-Key was already used for a different request."
-
-
-class RequestInProgressError(ConflictError):
-    code = "request_in_progress"
-    message = "The first request with this Idempotency-Key has not finished."
 
 
 class InvalidImageError(InvalidInputError):

@@ -31,7 +31,7 @@ def match_price(text: str) -> re.Match[str] | None:
     return PRICE_PATTERN.fullmatch(unicodedata.normalize("NFKC", text))
 
 
-def list_readings(text: str) -> dict[DecimalSeparator, Decimal]:
+def parse_amounts_by_separator(text: str) -> dict[DecimalSeparator, Decimal]:
     """Return the amount that `text` means under each decimal separator that it is valid for."""
     price_match = match_price(text)
     return {
@@ -43,7 +43,12 @@ def list_readings(text: str) -> dict[DecimalSeparator, Decimal]:
 
 def infer_decimal_separator(texts: Iterable[str]) -> DecimalSeparator | None:
     """Return the separator on which all prices with only one reading agree."""
-    separators = {separator for readings in map(list_readings, texts) if len(readings) == 1 for separator in readings}
+    separators = {
+        separator
+        for candidates in map(parse_amounts_by_separator, texts)
+        if len(candidates) == 1
+        for separator in candidates
+    }
     return separators.pop() if len(separators) == 1 else None
 
 
@@ -58,13 +63,15 @@ class PriceParser:
         """Raise `RowError` unless `text` has exactly one meaning, which the currency can represent."""
         if not text:
             raise RowError(RowCause.MISSING_PRICE)
-        match, readings = match_price(text), list_readings(text)
-        if match is None or not readings:
+        match, candidates = match_price(text), parse_amounts_by_separator(text)
+        if match is None or not candidates:
             raise RowError(RowCause.INVALID_PRICE, text)
         if not {match["prefix"].upper(), match["suffix"].upper()} <= self._currency_labels:
             raise RowError(RowCause.OTHER_CURRENCY, text)
 
-        amounts = {readings[self._decimal_separator]} if self._decimal_separator in readings else set(readings.values())
+        amounts = (
+            {candidates[self._decimal_separator]} if self._decimal_separator in candidates else set(candidates.values())
+        )
         if len(amounts) > 1:
             raise RowError(RowCause.AMBIGUOUS_PRICE, text)
         amount_minor = amounts.pop().scaleb(self._exponent)

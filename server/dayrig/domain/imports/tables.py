@@ -18,6 +18,13 @@ CAPTION_PATTERN = re.compile(
     r"|\d:\d\d|\d{1,4}[-/.]\d\d?[-/.]\d\d|\d (rows|records|customers|clients|contacts|items)\b",
     re.IGNORECASE,
 )
+# A date needs a four-digit year or a time, so that an item such as "Fertilizer 10-10-10" does not match.
+TIMESTAMP_PATTERN = re.compile(
+    r"^(generated|exported|printed|prepared)( (on|at|by)\b|:|$)"
+    r"|\b20\d\d-\d\d-\d\d|\d[-/.]\d\d?[-/.]20\d\d\b|\d\d,?( at)? \d\d?:\d\d",
+    re.IGNORECASE,
+)
+MAX_FOOTER_VALUE_COUNT = 3
 
 
 @dataclass(frozen=True, slots=True)
@@ -87,6 +94,22 @@ def is_caption(row: SourceRow, headers: list[str]) -> bool:
     return bool(is_total or row.cells == headers or (len(values) == 1 and CAPTION_PATTERN.search(values[0])))
 
 
+def has_timestamp_footer(records: list[SourceRow]) -> bool:
+    """Return whether only the last of `records` starts with a timestamp, and is short and has no contact details."""
+    if len(records) < 2 or not TIMESTAMP_PATTERN.search(records[-1].cells[0]):
+        return False
+    *other_rows, last_row = records
+    return (
+        len(last_row.values) <= MAX_FOOTER_VALUE_COUNT
+        and {CellKind.EMAIL, CellKind.PHONE}.isdisjoint(map(classify_cell, last_row.values))
+        and not any(TIMESTAMP_PATTERN.search(row.cells[0]) for row in other_rows)
+    )
+
+
+def has_only_title(table: Table) -> bool:
+    return not any(table.headers) and len(table.records) == len(table.records[0].values) == 1
+
+
 def locate_table(rows: list[SourceRow], patterns: HeaderPatterns) -> Table:
     header_row = find_header_row(rows[:HEADER_SEARCH_ROW_COUNT], patterns)
     if header_row is None:
@@ -99,7 +122,9 @@ def locate_table(rows: list[SourceRow], patterns: HeaderPatterns) -> Table:
         elif row is not header_row:
             table.captions.append(row)
 
-    if not table.records:
+    if has_timestamp_footer(table.records):
+        table.captions.append(table.records.pop())
+    if not table.records or has_only_title(table):
         raise EmptySpreadsheetError()
     if len(table.records) > MAX_IMPORT_ROWS:
         raise TooManyRowsError(limit=MAX_IMPORT_ROWS)

@@ -6,7 +6,8 @@ from enum import StrEnum, auto
 
 from dateutil.relativedelta import MO, relativedelta
 
-ONE_DAY = timedelta(days=1)
+from dayrig.domain.clock import ONE_DAY
+
 MAX_DEFAULT_BUCKET_COUNT = 26
 MAX_BUCKET_COUNT = 366
 

@@ -21,14 +21,14 @@ def list_notifications(
 
 @router.get("/notifications/unread-count")
 def count_unread_notifications(session: DatabaseSession, member: CurrentMember) -> UnreadCount:
-    return notifications.count_unread(session, member)
+    return notifications.count_unread_notifications(session, member)
 
 
 @router.post("/notifications/read", status_code=204)
 def mark_all_notifications_read(session: DatabaseSession, member: CurrentMember) -> None:
-    notifications.mark_all_read(session, member)
+    notifications.mark_all_notifications_read(session, member)
 
 
 @router.post("/notifications/{id}/read", status_code=204)
 def mark_notification_read(session: DatabaseSession, member: CurrentMember, id: UUID) -> None:
-    notifications.mark_read(session, member, id)
+    notifications.mark_notification_read(session, member, id)

@@ -63,8 +63,8 @@ def show_quote(session: DatabaseSession, token: PublicToken, selection: Annotate
 
 
 @router.post("/e/{token}/viewed", status_code=204)
-def mark_viewed(session: DatabaseSession, token: PublicToken) -> None:
-    answers.mark_viewed(session, token)
+def mark_estimate_viewed(session: DatabaseSession, token: PublicToken) -> None:
+    answers.mark_estimate_viewed(session, token)
 
 
 @router.post("/e/{token}/approve")

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
 from dayrig.domain.clock import to_local_date
@@ -12,7 +12,7 @@ from dayrig.providers.accounting_sync import AccountingSync
 from dayrig.providers.errors import ProviderRejectedError
 from dayrig.runtime import get_providers
 from dayrig.services.accounting.payloads import build_invoice_payload, build_payment_payload
-from dayrig.services.outbox import TaskFailure, TaskHandler
+from dayrig.services.advisory_locks import acquire_advisory_lock
 from dayrig.services.records import lock_record
 
 UNSYNCED_STATUSES = (SyncStatus.PENDING, SyncStatus.FAILED)
@@ -35,7 +35,7 @@ def push_invoice_state(accounting: AccountingSync, realm_id: str, invoice: Invoi
 
 def sync_invoice(session: Session, invoice_id: str) -> None:
     # An advisory lock serializes the workers. The row lock would make payments wait for the accounting service.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"accounting:{invoice_id}", 0))))
+    acquire_advisory_lock(session, f"accounting:{invoice_id}")
     # One statement reads totals, lines and payments from the same snapshot.
     loaders = [joinedload(Invoice.line_items), joinedload(Invoice.payments)]
     invoice = session.get_one(Invoice, UUID(invoice_id), options=loaders)
@@ -55,13 +55,10 @@ def sync_invoice(session: Session, invoice_id: str) -> None:
         invoice.sync_status, invoice.sync_failure = SyncStatus.SYNCED, None
 
 
-def record_sync_failure(session: Session, invoice_id: str, failure: TaskFailure) -> None:
+def record_sync_failure(session: Session, invoice_id: str, error: Exception) -> None:
     """Show the first failure at once. A later retry that succeeds clears it."""
     invoice = lock_record(session, select(Invoice), UUID(invoice_id))
     if invoice.sync_status in UNSYNCED_STATUSES:
-        is_rejected = isinstance(failure.error, ProviderRejectedError)
+        is_rejected = isinstance(error, ProviderRejectedError)
         invoice.sync_status = SyncStatus.FAILED
         invoice.sync_failure = SyncFailure.REJECTED if is_rejected else SyncFailure.UNREACHABLE
-
-
-ACCOUNTING_SYNC_HANDLER = TaskHandler(sync_invoice, record_sync_failure, max_attempts=MAX_SYNC_ATTEMPTS)

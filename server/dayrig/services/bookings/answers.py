@@ -6,7 +6,7 @@ from dayrig.domain.booking_status import BookingStatus
 from dayrig.domain.clock import get_utc_now
 from dayrig.domain.errors.bookings import BookingAnsweredError, BookingCustomerAmbiguousError
 from dayrig.domain.messages import Channel
-from dayrig.domain.search import normalize_search_text
+from dayrig.domain.search import has_same_words
 from dayrig.models.booking_request import BookingRequest
 from dayrig.models.customer import Address, Customer
 from dayrig.models.member import Member
@@ -52,7 +52,7 @@ def resolve_customer(session: Session, member: Member, booking: BookingRequest, 
 
 def find_or_add_address(customer: Customer, line: str, country: str) -> Address:
     for address in customer.addresses:
-        if normalize_search_text(address.line).split() == normalize_search_text(line).split():
+        if has_same_words(address.line, line):
             return address
     address = Address(business_id=customer.business_id, line=line, position=len(customer.all_addresses))
     customer.all_addresses.append(address)

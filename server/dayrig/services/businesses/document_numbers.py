@@ -18,7 +18,7 @@ def get_document_numbers(session: Session, business: Business) -> DocumentNumber
     )
 
 
-def raise_counter(session: Session, business: Business, document_type: DocumentType, number: int, field: str) -> None:
+def set_next_number(session: Session, business: Business, document_type: DocumentType, number: int, field: str) -> None:
     counter = fetch_one(session, add_row_lock(select_counters(business).filter_by(document_type=document_type)))
     if number < counter.next_number:
         raise NumberTooLowError(field=field, number=number, minimum=counter.next_number)
@@ -27,7 +27,7 @@ def raise_counter(session: Session, business: Business, document_type: DocumentT
 
 def raise_document_numbers(session: Session, business: Business, numbers: DocumentNumbersInput) -> DocumentNumbers:
     if numbers.next_estimate_number:
-        raise_counter(session, business, DocumentType.ESTIMATE, numbers.next_estimate_number, "nextEstimateNumber")
+        set_next_number(session, business, DocumentType.ESTIMATE, numbers.next_estimate_number, "nextEstimateNumber")
     if numbers.next_invoice_number:
-        raise_counter(session, business, DocumentType.INVOICE, numbers.next_invoice_number, "nextInvoiceNumber")
+        set_next_number(session, business, DocumentType.INVOICE, numbers.next_invoice_number, "nextInvoiceNumber")
     return get_document_numbers(session, business)

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 from dayrig.domain.customer_search import build_search_text, build_sort_name
 from dayrig.domain.errors.base import NotFoundError
 from dayrig.domain.phone import normalize_phone
-from dayrig.domain.search import normalize_search_text
+from dayrig.domain.search import has_same_words
 from dayrig.models.customer import Address, Customer
 from dayrig.models.member import Member
 from dayrig.schemas.customer import AddressInput, CustomerInput
@@ -28,7 +28,7 @@ def update_search_columns(customer: Customer, country: str) -> None:
 
 
 def clear_outdated_pin(address: Address, new_line: str) -> None:
-    if normalize_search_text(new_line).split() != normalize_search_text(address.line).split():
+    if not has_same_words(new_line, address.line):
         address.lat = address.lng = None
 
 

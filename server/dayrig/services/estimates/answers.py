@@ -86,7 +86,7 @@ def decline_estimate(session: Session, token: str, reason: str) -> None:
     notify_office(session, estimate, NotificationKind.ESTIMATE_DECLINED, f"Estimate {estimate.number} declined")
 
 
-def mark_viewed(session: Session, token: str) -> None:
+def mark_estimate_viewed(session: Session, token: str) -> None:
     estimate = lock_public_estimate(session, token)
     if estimate.current_status is EstimateStatus.SENT:
         estimate.status = EstimateStatus.VIEWED

@@ -10,9 +10,10 @@ from dayrig.domain.errors.imports import InvalidColumnMappingError, MissingColum
 from dayrig.domain.imports.columns import guess_columns, list_missing_fields
 from dayrig.domain.imports.headers import HeaderPatterns, ImportField
 from dayrig.domain.imports.outcomes import RowCause, RowError, RowOutcome
-from dayrig.domain.imports.tables import SourceRow
+from dayrig.domain.imports.tables import SourceRow, Table, locate_table
 from dayrig.schemas.imports import ImportColumn, ImportResult, ImportRowReport
-from dayrig.services.imports.files import read_table
+from dayrig.services.imports.csv_files import read_csv_rows
+from dayrig.services.imports.workbooks import ZIP_SIGNATURE, read_workbook_rows
 
 SAMPLE_ROW_COUNT = 3
 PREVIEW_RECORD_COUNT = 20
@@ -28,6 +29,11 @@ class ImportRequest:
     dry_run: bool
     # A JSON array with the field of each column. None keeps the guesses.
     column_mapping: str | None
+
+
+def read_table(content: bytes, patterns: HeaderPatterns) -> Table:
+    read_rows = read_workbook_rows if content.startswith(ZIP_SIGNATURE) else read_csv_rows
+    return locate_table(read_rows(content, patterns), patterns)
 
 
 def shorten_text(text: str) -> str:

@@ -13,7 +13,7 @@ from dayrig.services.documents import insert_document
 from dayrig.services.invoices.editing import build_draft_from
 from dayrig.services.invoices.grouping import get_service_date, group_jobs_by_invoice
 from dayrig.services.invoices.lifecycle import issue_if_draft
-from dayrig.services.invoices.sending import issue_and_send
+from dayrig.services.invoices.sending import issue_and_send_invoice
 from dayrig.services.invoices.unbilled_work import GROUPING_LOADERS, plan_invoice, select_unbilled_jobs
 from dayrig.services.pricing import copy_line_item, replace_line_items
 from dayrig.services.records import add_row_lock
@@ -39,7 +39,7 @@ def create_group_draft(session: Session, jobs: list[Job]) -> Invoice:
     draft = build_draft_from(jobs[0])
     replace_line_items(draft, [copy_dated_line(job, line) for job in jobs for line in job.line_items])
     if any(job.address_id != jobs[0].address_id for job in jobs):
-        draft.address = next(iter(draft.customer.addresses), None)
+        draft.address = draft.customer.default_address
     insert_document(session, draft)
     draft.jobs = jobs
     return draft
@@ -51,7 +51,7 @@ def bill_group(session: Session, jobs: list[Job]) -> PlannedInvoice:
         return plan
     invoice = jobs[0].invoice or create_group_draft(session, jobs)
     if plan.channel:
-        issue_and_send(session, invoice, plan.channel)
+        issue_and_send_invoice(session, invoice, plan.channel)
     else:
         issue_if_draft(session, invoice)
     return plan.model_copy(update={"invoice_id": invoice.id, "number": invoice.number})

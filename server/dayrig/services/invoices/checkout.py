@@ -18,7 +18,7 @@ from dayrig.services.customers.queries import get_customer
 from dayrig.services.invoices.editing import create_job_draft
 from dayrig.services.invoices.lifecycle import issue_if_draft
 from dayrig.services.invoices.queries import lock_invoice
-from dayrig.services.invoices.sending import issue_and_send
+from dayrig.services.invoices.sending import issue_and_send_invoice
 from dayrig.services.jobs.queries import lock_job
 from dayrig.services.payments.recording import add_manual_payment, prepare_for_payment
 from dayrig.services.pricing import apply_pricing, derive_title
@@ -32,7 +32,7 @@ def check_out_invoice(session: Session, member: Member, invoice: Invoice, checko
         prepare_for_payment(session, invoice, checkout.payment.amount_minor)
         add_manual_payment(session, member, invoice, checkout.payment)
     if checkout.channel:
-        issue_and_send(session, invoice, checkout.channel)
+        issue_and_send_invoice(session, invoice, checkout.channel)
     return invoice
 
 
@@ -53,7 +53,7 @@ def create_completed_job(session: Session, member: Member, customer: Customer, p
         currency=business.currency,
         tax_rate_pct=business.tax_rate_pct,
         customer=customer,
-        address=next(iter(customer.addresses), None),
+        address=customer.default_address,
         assignee=member,
         status=JobStatus.COMPLETED,
         start=now,

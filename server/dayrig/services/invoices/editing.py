@@ -4,9 +4,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from dayrig.domain.errors.documents import CustomerLockedError, DocumentNotDeletableError, TotalBelowPaidError
-from dayrig.domain.errors.jobs import JobAlreadyInvoicedError, JobCancelledError
+from dayrig.domain.errors.jobs import JobAlreadyInvoicedError
 from dayrig.domain.invoice_status import InvoiceStatus
-from dayrig.domain.job_status import JobStatus
 from dayrig.models.invoice import Invoice
 from dayrig.models.job import Job
 from dayrig.models.member import Member
@@ -22,6 +21,7 @@ from dayrig.services.invoices.lifecycle import (
 )
 from dayrig.services.invoices.queries import get_invoice, lock_invoice_with_jobs
 from dayrig.services.jobs.queries import lock_job
+from dayrig.services.jobs.scheduling import check_not_cancelled
 from dayrig.services.pricing import apply_record_input, copy_pricing, initialize_record
 
 
@@ -51,8 +51,7 @@ def create_job_draft(session: Session, job: Job) -> Invoice:
 
 def create_job_invoice(session: Session, member: Member, job_id: UUID) -> Invoice:
     job = lock_job(session, member, job_id)
-    if job.status is JobStatus.CANCELLED:
-        raise JobCancelledError(job_id=job.id)
+    check_not_cancelled(job)
     if job.invoice_id:
         raise JobAlreadyInvoicedError(job_id=job.id, invoice_id=job.invoice_id)
     return create_job_draft(session, job)

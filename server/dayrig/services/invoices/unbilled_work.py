@@ -5,17 +5,16 @@ from sqlalchemy.orm import Session, contains_eager, selectinload
 
 from dayrig.domain.invoice_status import InvoiceStatus
 from dayrig.domain.job_status import JobStatus
-from dayrig.domain.messages import Channel
 from dayrig.models.customer import Customer
 from dayrig.models.invoice import Invoice
 from dayrig.models.job import Job
 from dayrig.models.member import Member
-from dayrig.runtime import get_providers
 from dayrig.schemas.base import Page, PageQuery
 from dayrig.schemas.customer import CustomerContact
 from dayrig.schemas.unbilled_work import BillingProblem, PlannedInvoice, UnbilledJob, UnbilledSummary
 from dayrig.services.invoices.balances import BALANCE_MINOR
 from dayrig.services.invoices.grouping import get_service_date, group_jobs_by_invoice
+from dayrig.services.messages.customer_messages import list_reachable_channels
 from dayrig.services.pagination import fetch_page
 from dayrig.services.pricing import calculate_record_totals
 from dayrig.services.records import match_any_id
@@ -51,16 +50,10 @@ def summarize_unbilled_work(session: Session, member: Member) -> UnbilledSummary
     return UnbilledSummary.from_record(session.execute(statement).one())
 
 
-def choose_channel(session: Session, customer: Customer) -> Channel | None:
-    if customer.email:
-        return Channel.EMAIL
-    return Channel.SMS if customer.phone and get_providers(session).sms_sender else None
-
-
 def plan_invoice(session: Session, jobs: list[Job]) -> PlannedInvoice:
     customer, draft = jobs[0].customer, jobs[0].invoice
     lines = draft.line_items if draft else [line for job in jobs for line in job.line_items]
-    channel = choose_channel(session, customer)
+    channel = next(iter(list_reachable_channels(session, customer)), None)
 
     problem = None
     if not lines:

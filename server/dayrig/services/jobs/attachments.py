@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.job_times import clamp_reported_time
+from dayrig.domain.clock import clamp_reported_time
 from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.photo import Photo

@@ -6,10 +6,8 @@ from datetime import date, datetime
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.clock import get_date_range_bounds, to_local_date
-from dayrig.domain.formatting import format_date, format_time
+from dayrig.domain.clock import get_date_range_bounds, to_instant, to_local_time
 from dayrig.domain.job_status import UNSTARTED_JOB_STATUSES
-from dayrig.domain.job_times import to_instant, to_local_time
 from dayrig.domain.messages import MessageEvent
 from dayrig.models.customer import Customer
 from dayrig.models.job import Job
@@ -18,11 +16,12 @@ from dayrig.models.message import MessageLog
 from dayrig.schemas.customer import CustomerContact
 from dayrig.schemas.job import JobSummary
 from dayrig.schemas.schedule import DayMoveInput, DayMovePreview, DayMoveResult, DayMoveSelection, PlannedMove
+from dayrig.services.jobs.messages import build_appointment_message
 from dayrig.services.jobs.notifications import notify_assignees
 from dayrig.services.jobs.overlaps import BusyInterval, check_no_overlap, list_overlapping_jobs, load_other_intervals
 from dayrig.services.jobs.queries import SUMMARY_LOADERS, lock_jobs
 from dayrig.services.jobs.scheduling import move_job
-from dayrig.services.messages.customer_messages import CustomerMessage, send_on_preferred_channel
+from dayrig.services.messages.customer_messages import send_on_preferred_channel
 from dayrig.services.records import get_record
 from dayrig.services.visibility import select_active_members, select_visible_jobs
 
@@ -62,24 +61,13 @@ def preview_day_move(session: Session, member: Member, selection: DayMoveSelecti
     return DayMovePreview(moves=moves)
 
 
-def build_rescheduled_message(job: Job, start: datetime) -> CustomerMessage:
-    business = job.business
-    values = {
-        "job": job.title,
-        "date": format_date(to_local_date(start, business.time_zone), business.country),
-        "time": format_time(start, business.time_zone, business.country),
-        "technician": job.assignee.name if job.assignee else business.name,
-    }
-    columns = {"job_id": job.id, "expires_at": start}
-    return CustomerMessage(business, job.customer, MessageEvent.JOB_RESCHEDULED, values, columns)
-
-
 def notify_customers(session: Session, starts: Mapping[Job, datetime]) -> dict[Customer, MessageLog | None]:
     """Send each customer one message, about their first job in `starts`. None marks one that cannot be reached."""
     messages: dict[Customer, MessageLog | None] = {}
     for job, start in starts.items():
         if job.customer not in messages:
-            messages[job.customer] = send_on_preferred_channel(session, build_rescheduled_message(job, start))
+            message = build_appointment_message(job, MessageEvent.JOB_RESCHEDULED, start)
+            messages[job.customer] = send_on_preferred_channel(session, message)
     return messages
 
 

@@ -4,15 +4,16 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from dayrig.domain.clock import get_utc_now
+from dayrig.domain.formatting import format_arrival
 from dayrig.domain.job_status import JobStatus
-from dayrig.domain.job_times import format_arrival
 from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus
 from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.message import MessageLog
+from dayrig.services.jobs.messages import build_job_message
 from dayrig.services.jobs.progress import transition_job
 from dayrig.services.jobs.queries import lock_job
-from dayrig.services.messages.customer_messages import CustomerMessage, send_requested_message
+from dayrig.services.messages.customer_messages import send_requested_message
 
 MESSAGE_LIFETIME = timedelta(minutes=15)
 
@@ -45,8 +46,8 @@ def send_on_my_way(session: Session, member: Member, job_id: UUID, arrival_minut
         log_missing_phone(session, job)
         return job
 
-    values = {"job": job.title, "technician": (job.assignee or member).name, "arrival": format_arrival(arrival_minutes)}
-    columns = {"job_id": job.id, "expires_at": now + MESSAGE_LIFETIME}
-    message = CustomerMessage(job.business, job.customer, MessageEvent.EN_ROUTE, values, columns)
+    message = build_job_message(
+        job, MessageEvent.EN_ROUTE, now + MESSAGE_LIFETIME, arrival=format_arrival(arrival_minutes)
+    )
     send_requested_message(session, message, Channel.SMS)
     return job

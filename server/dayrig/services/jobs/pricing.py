@@ -2,20 +2,19 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from dayrig.domain.errors.jobs import JobAlreadyInvoicedError, JobCancelledError
-from dayrig.domain.job_status import JobStatus
+from dayrig.domain.errors.jobs import JobAlreadyInvoicedError
 from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.schemas.pricing import PricingInput
 from dayrig.services.invoices.job_drafts import lock_job_invoice, reprice_deposit_draft
 from dayrig.services.jobs.queries import lock_job
+from dayrig.services.jobs.scheduling import check_not_cancelled
 from dayrig.services.pricing import apply_pricing
 
 
 def update_job_pricing(session: Session, member: Member, job_id: UUID, pricing: PricingInput) -> Job:
     job = lock_job(session, member, job_id)
-    if job.status is JobStatus.CANCELLED:
-        raise JobCancelledError(job_id=job.id)
+    check_not_cancelled(job)
     invoice = lock_job_invoice(session, job)
     if invoice and not invoice.follows_job:
         raise JobAlreadyInvoicedError(job_id=job.id, invoice_id=invoice.id)

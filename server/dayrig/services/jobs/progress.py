@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from dayrig.domain.clock import clamp_reported_time
 from dayrig.domain.errors.jobs import InvalidJobTransitionError
 from dayrig.domain.job_status import JobStatus, can_transition_job
-from dayrig.domain.job_times import clamp_reported_time
 from dayrig.domain.messages import NotificationKind
 from dayrig.models.job import Job
 from dayrig.models.member import Member
@@ -44,7 +44,7 @@ def change_job_status(session: Session, member: Member, job_id: UUID, change: Jo
     return job
 
 
-def mark_cancelled(job: Job) -> ScheduleChange:
+def mark_job_cancelled(job: Job) -> ScheduleChange:
     transition_job(job, JobStatus.CANCELLED)
     return ScheduleChange(NotificationKind.JOB_CANCELLED, job, job.assignee, job.start)
 
@@ -53,5 +53,5 @@ def cancel_job(session: Session, member: Member, job_id: UUID) -> Job:
     """Cancelling an occurrence skips it: its recurrence continues, and does not generate that date again."""
     job = lock_job(session, member, job_id)
     if job.status is not JobStatus.CANCELLED:
-        notify_assignees(session, member, [mark_cancelled(job)])
+        notify_assignees(session, member, [mark_job_cancelled(job)])
     return job

@@ -39,7 +39,9 @@ def get_recipient(customer: Customer, channel: Channel) -> str:
     return customer.email
 
 
-def queue_by_rule(session: Session, message: CustomerMessage, rule: NotificationRule, **columns: object) -> MessageLog:
+def queue_rule_message(
+    session: Session, message: CustomerMessage, rule: NotificationRule, **columns: object
+) -> MessageLog:
     return queue_message(
         session,
         message.business,
@@ -61,7 +63,15 @@ def matches_message(logged_message: MessageLog, message: CustomerMessage, rule: 
 
 def send_requested_message(session: Session, message: CustomerMessage, channel: Channel) -> MessageLog:
     """Send what a member asked to send. Opt-outs and disabled rules apply to automatic messages only."""
-    return queue_by_rule(session, message, get_rule(session, message.business, message.event, channel))
+    return queue_rule_message(session, message, get_rule(session, message.business, message.event, channel))
+
+
+def list_reachable_channels(session: Session, customer: Customer) -> list[Channel]:
+    """Return the channels on which the server itself can reach `customer`, e-mail first."""
+    channels = [Channel.EMAIL] if customer.email else []
+    if customer.phone and get_providers(session).sms_sender:
+        channels.append(Channel.SMS)
+    return channels
 
 
 def list_automatic_rules(session: Session, message: CustomerMessage) -> list[NotificationRule]:
@@ -69,9 +79,7 @@ def list_automatic_rules(session: Session, message: CustomerMessage) -> list[Not
     customer = message.customer
     if customer.messages_opted_out or customer.deleted_at:
         return []
-    channels = [Channel.EMAIL] if customer.email else []
-    if customer.phone and get_providers(session).sms_sender:
-        channels.append(Channel.SMS)
+    channels = list_reachable_channels(session, customer)
     rules = session.scalars(select_rules(message.business, message.event).where(NotificationRule.enabled)).all()
     return [rule for channel in channels for rule in rules if rule.channel is channel]
 
@@ -79,4 +87,4 @@ def list_automatic_rules(session: Session, message: CustomerMessage) -> list[Not
 def send_on_preferred_channel(session: Session, message: CustomerMessage) -> MessageLog | None:
     """Send an automatic message once: by e-mail where possible, otherwise by text."""
     rules = list_automatic_rules(session, message)
-    return queue_by_rule(session, message, rules[0]) if rules else None
+    return queue_rule_message(session, message, rules[0]) if rules else None

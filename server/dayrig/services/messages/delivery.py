@@ -11,7 +11,6 @@ from dayrig.services.messages.content import MessageContent
 from dayrig.services.messages.emails import send_email
 from dayrig.services.messages.follow_ups import is_follow_up_current
 from dayrig.services.messages.reminders import is_reminder_current
-from dayrig.services.outbox import TaskFailure
 from dayrig.services.records import add_row_lock
 
 
@@ -69,9 +68,9 @@ def deliver_message(session: Session, message_id: str) -> None:
         message.status, message.failure = MessageStatus.SENT, None
 
 
-def record_delivery_failure(session: Session, message_id: str, failure: TaskFailure) -> None:
+def record_delivery_failure(session: Session, message_id: str, error: Exception) -> None:
     """Show the first failure at once. A later retry that succeeds clears it."""
     if message := lock_message(session, message_id):
-        is_rejected = isinstance(failure.error, ProviderRejectedError)
+        is_rejected = isinstance(error, ProviderRejectedError)
         message.status = MessageStatus.FAILED
         message.failure = MessageFailure.REJECTED if is_rejected else MessageFailure.UNREACHABLE

@@ -14,7 +14,7 @@ from dayrig.models.invoice import Invoice
 from dayrig.models.message import MessageLog, NotificationRule, RuleExecution
 from dayrig.services.estimates.sending import build_estimate_message
 from dayrig.services.invoices.sending import build_invoice_message
-from dayrig.services.messages.customer_messages import CustomerMessage, matches_message, queue_by_rule
+from dayrig.services.messages.customer_messages import CustomerMessage, matches_message, queue_rule_message
 from dayrig.services.messages.rule_executions import LEAD_TIME, claim_executions, find_due_record, select_rule_targets
 
 DAYTIME_HOURS = range(9, 18)
@@ -52,7 +52,7 @@ def build_document_message(session: Session, document: Estimate | Invoice, event
 
 def queue_follow_up(session: Session, document: Estimate | Invoice, execution: RuleExecution) -> None:
     follow_up = build_document_message(session, document, execution.rule.event)
-    queue_by_rule(session, follow_up, execution.rule, rule_execution=execution)
+    queue_rule_message(session, follow_up, execution.rule, rule_execution=execution)
 
 
 def send_due_follow_ups(session: Session) -> None:

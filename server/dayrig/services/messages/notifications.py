@@ -34,16 +34,16 @@ def list_notifications(session: Session, member: Member, query: PageQuery) -> Pa
     )
 
 
-def count_unread(session: Session, member: Member) -> UnreadCount:
+def count_unread_notifications(session: Session, member: Member) -> UnreadCount:
     return UnreadCount(unread_count=session.scalars(select_unread_ids(member).with_only_columns(func.count())).one())
 
 
-def mark_read(session: Session, member: Member, notification_id: UUID) -> None:
+def mark_notification_read(session: Session, member: Member, notification_id: UUID) -> None:
     notification = get_record(session, select_own_notifications(member), notification_id)
     notification.read_at = notification.read_at or get_utc_now()
 
 
-def mark_all_read(session: Session, member: Member) -> None:
+def mark_all_notifications_read(session: Session, member: Member) -> None:
     is_unread = Notification.id.in_(select_unread_ids(member))
     session.execute(update(Notification).where(is_unread).values(read_at=get_utc_now()))
     mark_changed(session, member.business_id, Notification.__tablename__)

@@ -3,15 +3,15 @@ from datetime import datetime, timedelta
 from sqlalchemy import Select
 from sqlalchemy.orm import Session, joinedload
 
-from dayrig.domain.clock import get_utc_now, to_local_date
-from dayrig.domain.formatting import format_date, format_time
+from dayrig.domain.clock import get_utc_now
 from dayrig.domain.job_status import JobStatus
 from dayrig.domain.message_templates import REMINDER_LEAD_OPTIONS
 from dayrig.domain.messages import Channel, MessageEvent, NotificationKind, TargetType
 from dayrig.models.job import Job
 from dayrig.models.message import MessageLog, NotificationRule, RuleExecution
+from dayrig.services.jobs.messages import build_appointment_message
 from dayrig.services.messages.content import render_rule
-from dayrig.services.messages.customer_messages import CustomerMessage, matches_message, queue_by_rule
+from dayrig.services.messages.customer_messages import CustomerMessage, matches_message, queue_rule_message
 from dayrig.services.messages.rule_executions import LEAD_TIME, claim_executions, find_due_record, select_rule_targets
 from dayrig.services.messages.staff_notifications import StaffNotification, notify_members
 
@@ -28,16 +28,7 @@ def select_due_reminders(session: Session) -> Select[Job, NotificationRule, date
 
 
 def build_reminder(job: Job, execution: RuleExecution) -> CustomerMessage:
-    business, start = job.business, execution.reference_time
-    values = {
-        "job": job.title,
-        "date": format_date(to_local_date(start, business.time_zone), business.country),
-        "time": format_time(start, business.time_zone, business.country),
-        "technician": job.assignee.name if job.assignee else "",
-        "address": job.address.line if job.address else "",
-    }
-    columns = {"job_id": job.id, "expires_at": start}
-    return CustomerMessage(business, job.customer, MessageEvent.JOB_REMINDER, values, columns)
+    return build_appointment_message(job, MessageEvent.JOB_REMINDER, execution.reference_time)
 
 
 def remind_assignee(session: Session, job: Job, execution: RuleExecution) -> None:
@@ -52,7 +43,7 @@ def send_due_reminders(session: Session) -> None:
         if execution.rule.channel is Channel.PUSH:
             remind_assignee(session, job, execution)
         else:
-            queue_by_rule(session, build_reminder(job, execution), execution.rule, rule_execution=execution)
+            queue_rule_message(session, build_reminder(job, execution), execution.rule, rule_execution=execution)
 
 
 def is_reminder_current(session: Session, message: MessageLog, execution: RuleExecution) -> bool:

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from dayrig.domain.clock import get_day_start
 from dayrig.domain.errors.messages import InvalidLeadTimeError, RuleNotAutomaticError
-from dayrig.domain.formatting import format_date, format_money, format_time
+from dayrig.domain.formatting import format_arrival, format_date, format_money, format_time
 from dayrig.domain.message_templates import RULE_DEFINITIONS, validate_template
 from dayrig.domain.messages import Channel, MessageEvent
 from dayrig.domain.money import to_minor_units
@@ -84,7 +84,7 @@ def build_sample_values(session: Session, member: Member, event: MessageEvent) -
         "service": "Service visit",
         "number": "1042",
         "details": "Alex Morgan · " + ("Invoice 1042" if event is MessageEvent.PAYMENT_RECEIVED else "Service visit"),
-        "arrival": "in about 15 minutes",
+        "arrival": format_arrival(15),
         "date": format_date(day, business.country),
         "time": format_time(start, business.time_zone, business.country),
         "total": amount,

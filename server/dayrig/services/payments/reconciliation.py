@@ -47,7 +47,7 @@ def reconcile_refund(session: Session, payment_id: UUID) -> None:
         notify_of_failed_refund(session, payment)
 
 
-def reconcile_each(session: Session, record_ids: Select[UUID], reconcile: Callable[[Session, UUID], None]) -> None:
+def reconcile_records(session: Session, record_ids: Select[UUID], reconcile: Callable[[Session, UUID], None]) -> None:
     """Use one transaction per record, so that a slow or failing call neither locks nor rolls back other invoices."""
     # The class of `session` carries the process's event listeners, which publish live updates.
     session_class = type(session)
@@ -59,7 +59,7 @@ def reconcile_each(session: Session, record_ids: Select[UUID], reconcile: Callab
             logger.exception("%s failed for record %s; the next scan repeats it", reconcile.__name__, record_id)
 
 
-def reconcile_pending_attempts(session: Session) -> None:
+def reconcile_pending_payments(session: Session) -> None:
     pending_attempt_ids = select(PaymentAttempt.id).where(PaymentAttempt.status == ChargeStatus.PENDING)
-    reconcile_each(session, pending_attempt_ids, reconcile_attempt)
-    reconcile_each(session, select(Payment.id).where(Payment.refund_pending), reconcile_refund)
+    reconcile_records(session, pending_attempt_ids, reconcile_attempt)
+    reconcile_records(session, select(Payment.id).where(Payment.refund_pending), reconcile_refund)

@@ -4,9 +4,8 @@ from itertools import takewhile
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.clock import get_utc_now
+from dayrig.domain.clock import ONE_DAY, get_utc_now, to_instant
 from dayrig.domain.job_status import JobStatus
-from dayrig.domain.job_times import to_instant
 from dayrig.domain.recurrence import RecurrenceStatus, iterate_rule_dates
 from dayrig.models.business import Business
 from dayrig.models.job import Job
@@ -17,7 +16,6 @@ from dayrig.services.recurrences.template import apply_template
 # Long enough for a quarterly recurrence to always have its next occurrence.
 GENERATION_WINDOW = timedelta(weeks=14)
 SCAN_BATCH_SIZE = 200
-ONE_DAY = timedelta(days=1)
 
 
 def start_generation(recurrence: Recurrence) -> None:

@@ -11,7 +11,7 @@ from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.recurrence import Recurrence
 from dayrig.services.jobs.notifications import notify_assignees
-from dayrig.services.jobs.progress import mark_cancelled
+from dayrig.services.jobs.progress import mark_job_cancelled
 from dayrig.services.jobs.scheduling import finish_schedule_changes
 from dayrig.services.recurrences.editing import lock_job_with_recurrence
 from dayrig.services.recurrences.generation import generate_occurrences, start_generation, stop_generation
@@ -60,6 +60,6 @@ def end_recurrence(session: Session, member: Member, job_id: UUID) -> Job:
         if is_unmodified(later_job):
             changes.append(remove_occurrence(session, later_job, day))
         elif later_job.status in UNSTARTED_JOB_STATUSES:
-            changes.append(mark_cancelled(later_job))
+            changes.append(mark_job_cancelled(later_job))
     notify_assignees(session, member, changes)
     return job

@@ -6,16 +6,17 @@ from datetime import date
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session, selectinload
 
+from dayrig.domain.clock import ONE_DAY
 from dayrig.domain.job_status import JobStatus
 from dayrig.domain.messages import NotificationKind
 from dayrig.domain.recurrence import match_dates
 from dayrig.models.job import Job
 from dayrig.models.recurrence import Recurrence
 from dayrig.services.jobs.notifications import ScheduleChange
-from dayrig.services.jobs.progress import mark_cancelled
+from dayrig.services.jobs.progress import mark_job_cancelled
 from dayrig.services.jobs.queries import lock_jobs
 from dayrig.services.records import add_row_lock
-from dayrig.services.recurrences.generation import ONE_DAY, list_window_dates
+from dayrig.services.recurrences.generation import list_window_dates
 from dayrig.services.recurrences.template import apply_template
 
 
@@ -47,7 +48,7 @@ def remove_occurrence(session: Session, job: Job, day: date) -> ScheduleChange:
         # Without its recurrence it does not count as skipped, so the date can be generated again.
         job.recurrence = None
         job.occurrence_date = None
-        return mark_cancelled(job)
+        return mark_job_cancelled(job)
     session.delete(job)
     return ScheduleChange(NotificationKind.JOB_UNASSIGNED, job, job.assignee, job.start)
 

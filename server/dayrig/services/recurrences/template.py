@@ -2,7 +2,7 @@
 
 from datetime import date, datetime
 
-from dayrig.domain.job_times import to_instant, to_local_time
+from dayrig.domain.clock import to_instant, to_local_time
 from dayrig.models.job import Job
 from dayrig.models.line_item import LineItem
 from dayrig.models.recurrence import Recurrence

@@ -4,8 +4,8 @@ from itertools import pairwise
 from sqlalchemy import func, select
 from sqlalchemy.orm import QueryableAttribute, Session
 
-from dayrig.domain.clock import get_day_start
-from dayrig.domain.reports.periods import ONE_DAY, Period, ReportInterval, list_bucket_boundaries, measure_period
+from dayrig.domain.clock import ONE_DAY, get_day_start
+from dayrig.domain.reports.periods import Period, ReportInterval, list_bucket_boundaries, measure_period
 from dayrig.models.business import Business
 from dayrig.models.payment import Payment
 from dayrig.schemas.report import RevenueBucket

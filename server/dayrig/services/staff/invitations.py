@@ -19,7 +19,7 @@ from dayrig.schemas.staff import InvitationDetail, InvitationInput
 from dayrig.services.live_updates import mark_changed
 from dayrig.services.messages.content import MessageContent
 from dayrig.services.messages.emails import send_email
-from dayrig.services.outbox import TaskFailure, cancel_task, enqueue_task
+from dayrig.services.outbox import cancel_task, enqueue_task
 from dayrig.services.pagination import fetch_page
 from dayrig.services.rate_limits import RateLimit, record_hit
 from dayrig.services.records import add_row_lock, get_record, lock_record
@@ -106,6 +106,6 @@ def send_invitation(session: Session, invitation_id: str) -> None:
     send_email(session, invitation.email, content, business)
 
 
-def record_invitation_failure(session: Session, invitation_id: str, failure: TaskFailure) -> None:
+def record_invitation_failure(session: Session, invitation_id: str, error: Exception) -> None:
     if invitation := lock_unsent_invitation(session, invitation_id):
         invitation.status = InvitationStatus.FAILED
