@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import * as z from "zod/mini";
 
+import { UserNameField } from "@/components/auth/UserNameField";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { requiredText } from "@/components/forms/schemas";
 import { TextField } from "@/components/forms/TextField";
@@ -30,14 +31,7 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
       onSubmit={updateProfile}
       onClose={onClose}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        kind="name"
-        label={t("auth.name")}
-        hint={t("account.profile.nameHint")}
-        inputProps={{ autoComplete: "name" }}
-      />
+      <UserNameField control={form.control} name="name" hint={t("account.profile.nameHint")} />
       <TextField
         control={form.control}
         name="phone"

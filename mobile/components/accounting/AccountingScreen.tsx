@@ -10,6 +10,7 @@ import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
+import { TextButton } from "@/components/ui/TextButton";
 import { IconTile } from "@/components/ui/Tile";
 import type { InvoiceSummary } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
@@ -30,7 +31,7 @@ function SyncFailureRow({ invoice }: { invoice: InvoiceSummary }) {
     <ActionRow
       title={t("documents.invoices.numbered", { number })}
       subtitle={joinDetails(customerName, formatMoney(totalMinor))}
-      action={{ label: t("common.retry"), needsConnection: true, onPress: () => syncInvoice(id) }}
+      action={<TextButton label={t("common.retry")} needsConnection onPress={() => syncInvoice(id)} />}
       onPress={() => router.push(`/invoices/${id}`)}
     >
       {syncFailure && (

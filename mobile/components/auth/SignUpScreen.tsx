@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { AuthLayout } from "@/components/auth/AuthLayout";
+import { UserNameField } from "@/components/auth/UserNameField";
 import { email, newPassword, requiredText } from "@/components/forms/schemas";
 import { submitForm } from "@/components/forms/submitForm";
 import { TextField } from "@/components/forms/TextField";
@@ -20,13 +21,7 @@ export function SignUpScreen() {
 
   return (
     <AuthLayout tagline={t("auth.signUpTagline")}>
-      <TextField
-        control={form.control}
-        name="name"
-        kind="name"
-        label={t("auth.name")}
-        inputProps={{ autoComplete: "name" }}
-      />
+      <UserNameField control={form.control} name="name" />
       <TextField
         control={form.control}
         name="email"

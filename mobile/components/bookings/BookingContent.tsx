@@ -2,12 +2,12 @@ import { router } from "expo-router";
 
 import { describeMatch } from "@/components/bookings/describeMatch";
 import { formatAge } from "@/components/bookings/formatAge";
+import { AddressRow } from "@/components/customers/AddressRow";
 import { EmailRow, PhoneRow } from "@/components/customers/ContactRows";
 import { CustomerRow } from "@/components/customers/CustomerRow";
 import { JobRow } from "@/components/jobs/JobRow";
 import { Badge } from "@/components/ui/Badge";
 import { RowGroup } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { ListRow, ValueRow } from "@/components/ui/ListRow";
 import { NotesSection } from "@/components/ui/NotesSection";
 import { QueryBoundary } from "@/components/ui/QueryBoundary";
@@ -16,7 +16,6 @@ import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { SummaryPanel } from "@/components/ui/SummaryPanel";
 import { Text } from "@/components/ui/Text";
 import type { BookingDetail, BookingStatus } from "@/lib/api/schema.generated";
-import { getDevice } from "@/lib/device/device";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { useJobQuery } from "@/lib/queries/jobs";
@@ -66,18 +65,7 @@ export function BookingContent({ booking }: { booking: BookingDetail }) {
         <RowGroup>
           <PhoneRow phone={booking.phone} />
           {email ? <EmailRow email={email} /> : null}
-          <ListRow
-            title={address}
-            titleVariant="body"
-            trailing={
-              <IconButton
-                icon="navigate-outline"
-                label={t("customers.navigate")}
-                variant="tinted"
-                onPress={() => getDevice().system.openDirections(address)}
-              />
-            }
-          />
+          <AddressRow address={{ line: address, accessNotes: "" }} />
         </RowGroup>
       </Section>
       {matches.length > 0 && (

@@ -2,9 +2,9 @@ import { type UseFormReturn, useWatch } from "react-hook-form";
 
 import type { QuickSaleValues } from "@/components/checkout/quickSaleForm";
 import { CustomerSearchList } from "@/components/customers/CustomerPicker";
+import { FieldPair } from "@/components/forms/FieldPair";
 import { TextField } from "@/components/forms/TextField";
 import { RowGroup } from "@/components/ui/Card";
-import { Column, Row } from "@/components/ui/Flex";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { Sheet } from "@/components/ui/Sheet";
@@ -12,15 +12,12 @@ import { Avatar } from "@/components/ui/Tile";
 import type { CustomerContact } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useFormatters } from "@/lib/hooks/useFormatters";
-import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 
 export function QuickSaleCustomer({ form: { control, setValue } }: { form: UseFormReturn<QuickSaleValues> }) {
   const { formatPhone } = useFormatters();
-  const { isCompact } = useLayout();
   const picker = useDisclosure();
   const [customerId, name, phone, email] = useWatch({ control, name: ["customerId", "name", "phone", "email"] });
-  const ContactGroup = isCompact ? Column : Row;
 
   function selectCustomer(customer: CustomerContact | null) {
     setValue("customerId", customer?.id ?? null);
@@ -52,14 +49,10 @@ export function QuickSaleCustomer({ form: { control, setValue } }: { form: UseFo
       ) : (
         <>
           <TextField control={control} name="name" kind="name" label={t("customers.fields.name")} />
-          <ContactGroup gap="md" align="stretch">
-            <Column fill={!isCompact}>
-              <TextField control={control} name="phone" kind="phone" label={t("customers.fields.phone")} isOptional />
-            </Column>
-            <Column fill={!isCompact}>
-              <TextField control={control} name="email" kind="email" label={t("customers.fields.email")} isOptional />
-            </Column>
-          </ContactGroup>
+          <FieldPair>
+            <TextField control={control} name="phone" kind="phone" label={t("customers.fields.phone")} isOptional />
+            <TextField control={control} name="email" kind="email" label={t("customers.fields.email")} isOptional />
+          </FieldPair>
         </>
       )}
       {picker.isOpen && (

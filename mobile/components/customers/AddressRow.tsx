@@ -4,7 +4,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { AddressDetail } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
 
-export function AddressRow({ address }: { address: AddressDetail }) {
+export function AddressRow({ address }: { address: Pick<AddressDetail, "line" | "accessNotes"> }) {
   return (
     <ListRow
       title={address.line}

@@ -13,6 +13,6 @@ export function startEmail(email: string): Promise<void> {
   return getDevice().system.openUrl(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`);
 }
 
-export function navigateToAddress({ line }: AddressDetail): Promise<void> {
+export function navigateToAddress({ line }: Pick<AddressDetail, "line">): Promise<void> {
   return getDevice().system.openDirections(line);
 }

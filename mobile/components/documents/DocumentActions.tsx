@@ -1,6 +1,6 @@
-import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 
+import { copyLink } from "@/components/documents/copyLink";
 import type { DocumentKind, SavedDocument } from "@/components/documents/documentForm";
 import { useCloseScreen } from "@/components/navigation/useCloseScreen";
 import { IconButton } from "@/components/ui/IconButton";
@@ -9,11 +9,6 @@ import { t } from "@/lib/i18n";
 import { sharePdf } from "@/lib/queries/documents";
 import { requestConfirmation } from "@/lib/store/confirmation";
 import { showToast } from "@/lib/store/toast";
-
-export async function copyLink(url: string): Promise<void> {
-  await setStringAsync(url);
-  showToast(t("documents.linkCopied"));
-}
 
 interface DocumentActionsProps {
   kind: DocumentKind;

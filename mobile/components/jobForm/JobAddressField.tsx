@@ -1,15 +1,15 @@
-import { type Control, useController } from "react-hook-form";
+import { useController } from "react-hook-form";
 
 import { FieldFrame, PickerButton } from "@/components/forms/FieldFrame";
 import { OptionSheet } from "@/components/forms/OptionSheet";
-import type { JobValues, ValidJobValues } from "@/components/jobForm/jobForm";
+import type { JobControl } from "@/components/jobForm/jobForm";
 import type { JobSummary } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
 import { useCustomerQuery } from "@/lib/queries/customers";
 
 interface JobAddressFieldProps {
-  control: Control<JobValues, unknown, ValidJobValues>;
+  control: JobControl;
   job: JobSummary;
 }
 

@@ -1,10 +1,10 @@
-import { type Control, useController, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 
 import { FieldFrame, PickerButton } from "@/components/forms/FieldFrame";
 import { OptionSheet } from "@/components/forms/OptionSheet";
 import { CustomRepeatSheet } from "@/components/jobForm/CustomRepeatSheet";
 import { describeRecurrence } from "@/components/jobForm/describeRecurrence";
-import { type JobValues, resolveRule, type ValidJobValues } from "@/components/jobForm/jobForm";
+import { type JobControl, resolveRule } from "@/components/jobForm/jobForm";
 import { createRule, listPresetRules, type RecurrenceRule } from "@/lib/domain/recurrence";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
@@ -13,7 +13,7 @@ import { t } from "@/lib/i18n";
 const CUSTOM_INDEX = -1;
 
 interface RepeatFieldProps {
-  control: Control<JobValues, unknown, ValidJobValues>;
+  control: JobControl;
   /** A job that already repeats is stopped from its menu, so the field then has no "Doesn't repeat". */
   isRequired?: boolean;
   isInitiallyOpen?: boolean;

@@ -1,10 +1,10 @@
-import { type Control, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FieldPair } from "@/components/forms/FieldPair";
 import { SelectField } from "@/components/forms/SelectField";
-import { FieldPair } from "@/components/jobForm/FieldPair";
-import type { JobValues, ValidJobValues } from "@/components/jobForm/jobForm";
+import type { JobControl } from "@/components/jobForm/jobForm";
 import { t } from "@/lib/i18n";
 import { formatDuration } from "@/lib/i18n/formatters";
 import { useMembersQuery } from "@/lib/queries/members";
@@ -12,7 +12,7 @@ import { useMembersQuery } from "@/lib/queries/members";
 const DURATIONS_MIN = [15, 30, 45, 60, 90, 120, 150, 180, 240, 300, 360, 480, 600, 720, 1440];
 
 interface JobFieldProps {
-  control: Control<JobValues, unknown, ValidJobValues>;
+  control: JobControl;
 }
 
 export function DurationField({ control }: JobFieldProps) {

@@ -1,3 +1,4 @@
+import type { Control } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { customerSelectionSchema } from "@/components/documents/documentForm";
@@ -47,6 +48,7 @@ export const jobSchema = z
 
 export type JobValues = z.input<typeof jobSchema>;
 export type ValidJobValues = z.output<typeof jobSchema>;
+export type JobControl = Control<JobValues, unknown, ValidJobValues>;
 type StartValues = Pick<JobValues, "date" | "time">;
 
 /** The morning of a future `preferredDate`, or else the next full hour of a working day. */

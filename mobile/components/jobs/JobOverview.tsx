@@ -5,9 +5,10 @@ import { startCall } from "@/components/customers/contactLinks";
 import { describeRecurrence } from "@/components/jobForm/describeRecurrence";
 import { ArrivalTimeRow } from "@/components/jobs/ArrivalTimeRow";
 import { useJobTimes } from "@/components/jobs/useJobTimes";
+import { ActionRow } from "@/components/ui/ActionRow";
 import { RowGroup } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { RowWithAction } from "@/components/ui/RowWithAction";
 import { Text } from "@/components/ui/Text";
 import type { JobDetail } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
@@ -23,28 +24,34 @@ export function JobOverview({ job }: { job: JobDetail }) {
 
   return (
     <RowGroup>
-      <RowWithAction
-        action={phone ? { icon: "call-outline", label: t("customers.call"), onPress: () => startCall(phone) } : null}
+      <ActionRow
+        title={customer.name}
+        titleVariant="heading"
+        subtitle={
+          times
+            ? `${times.day}, ${times.timeRange}`
+            : preferredDate && t("jobs.prefersDate", { date: formatDate(preferredDate) })
+        }
+        action={
+          phone ? (
+            <IconButton
+              icon="call-outline"
+              label={t("customers.call")}
+              variant="tinted"
+              onPress={() => startCall(phone)}
+            />
+          ) : null
+        }
+        onPress={() => router.push(`/customers/${customer.id}`)}
       >
-        <ListRow
-          title={customer.name}
-          titleVariant="heading"
-          subtitle={
-            times
-              ? `${times.day}, ${times.timeRange}`
-              : preferredDate && t("jobs.prefersDate", { date: formatDate(preferredDate) })
-          }
-          onPress={() => router.push(`/customers/${customer.id}`)}
-        >
-          <Text variant="secondary">
-            {joinDetails(
-              assignee ? t("jobs.assignedTo", { name: assignee.name }) : t("jobs.unassigned"),
-              job.bookedOnline && t("jobs.bookedOnline"),
-            )}
-          </Text>
-          {recurrence && <Text variant="secondary">{describeRecurrence(recurrence)}</Text>}
-        </ListRow>
-      </RowWithAction>
+        <Text variant="secondary">
+          {joinDetails(
+            assignee ? t("jobs.assignedTo", { name: assignee.name }) : t("jobs.unassigned"),
+            job.bookedOnline && t("jobs.bookedOnline"),
+          )}
+        </Text>
+        {recurrence && <Text variant="secondary">{describeRecurrence(recurrence)}</Text>}
+      </ActionRow>
       {address ? (
         <AddressRow address={address} />
       ) : (

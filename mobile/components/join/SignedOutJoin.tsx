@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import * as z from "zod/mini";
 
+import { UserNameField } from "@/components/auth/UserNameField";
 import { newPassword, requiredText } from "@/components/forms/schemas";
 import { submitForm } from "@/components/forms/submitForm";
 import { TextField } from "@/components/forms/TextField";
@@ -34,15 +35,7 @@ export function SignedOutJoin({ invitation: { email, hasAccount }, onSubmit }: S
       <Text color="secondaryText">
         {t(hasAccount ? "auth.join.existingAccount" : "auth.join.newAccount", { email })}
       </Text>
-      {!hasAccount && (
-        <TextField
-          control={form.control}
-          name="name"
-          kind="name"
-          label={t("auth.name")}
-          inputProps={{ autoComplete: "name" }}
-        />
-      )}
+      {!hasAccount && <UserNameField control={form.control} name="name" />}
       <TextField
         control={form.control}
         name="password"

@@ -3,9 +3,8 @@ import { useState } from "react";
 import { CatalogItemRow } from "@/components/catalog/CatalogItemRow";
 import { useCatalogSearch } from "@/components/catalog/useCatalogSearch";
 import { LineItemSheet } from "@/components/lineItems/LineItemSheet";
-import type { LineValues } from "@/components/lineItems/pricing";
+import { type LineValues, toLineValues } from "@/components/lineItems/pricing";
 import { RowGroup } from "@/components/ui/Card";
-import { Chip, ChipScroller } from "@/components/ui/Chip";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
 import { SearchInput } from "@/components/ui/SearchInput";
@@ -13,38 +12,6 @@ import { Sheet } from "@/components/ui/Sheet";
 import { IconTile } from "@/components/ui/Tile";
 import type { CatalogItemDetail } from "@/lib/api/schema.generated";
 import { t } from "@/lib/i18n";
-import { useCatalogQuery } from "@/lib/queries/catalog";
-
-const SUGGESTION_COUNT = 8;
-
-function toLineValues({ name, unitPriceMinor, taxable }: CatalogItemDetail): LineValues {
-  return { description: name, qty: "1", unitPriceMinor, taxable };
-}
-
-/** The most used catalog items that are not among `lines` yet, each one tap away. */
-export function CatalogSuggestions({ lines, onAdd }: { lines: LineValues[]; onAdd: (line: LineValues) => void }) {
-  const { data: items = [] } = useCatalogQuery();
-  const descriptions = new Set(lines.map((line) => line.description));
-  const suggestions = items
-    .filter((item) => !descriptions.has(item.name))
-    .sort((first, second) => second.useCount - first.useCount)
-    .slice(0, SUGGESTION_COUNT);
-
-  if (suggestions.length === 0) return null;
-  return (
-    <ChipScroller>
-      {suggestions.map((item) => (
-        <Chip
-          key={item.id}
-          icon="add"
-          label={item.name}
-          aria-label={t("lineItems.addNamed", { name: item.name })}
-          onPress={() => onAdd(toLineValues(item))}
-        />
-      ))}
-    </ChipScroller>
-  );
-}
 
 interface CatalogSearchListProps {
   onPick: (item: CatalogItemDetail) => void;

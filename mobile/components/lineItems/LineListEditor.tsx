@@ -1,7 +1,8 @@
 import { memo, useState } from "react";
 
 import { FieldErrorText } from "@/components/forms/FieldFrame";
-import { CatalogPicker, CatalogSuggestions } from "@/components/lineItems/CatalogPicker";
+import { CatalogPicker } from "@/components/lineItems/CatalogPicker";
+import { CatalogSuggestions } from "@/components/lineItems/CatalogSuggestions";
 import { LineItemRow } from "@/components/lineItems/LineItemRow";
 import { LineItemSheet } from "@/components/lineItems/LineItemSheet";
 import { createLine, type EditableLine, type LineValues } from "@/components/lineItems/pricing";

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import * as z from "zod/mini";
 
-import type { LineItemDetail, PricingInput } from "@/lib/api/schema.generated";
+import type { CatalogItemDetail, LineItemDetail, PricingInput } from "@/lib/api/schema.generated";
 import { MAX_AMOUNT_MINOR } from "@/lib/domain/money";
 import { calculateTotals, type PricedLine, sumLineTotals, type Totals } from "@/lib/domain/totals";
 import { t } from "@/lib/i18n";
@@ -29,6 +29,10 @@ export const pricingSchema = z.custom<Pricing>().check(
   z.refine((pricing) => !hasExcessDiscount(pricing), t("errors.discount_too_large")),
   z.refine(({ lineItems }) => sumLineTotals(lineItems) <= MAX_AMOUNT_MINOR, t("errors.total_too_large")),
 );
+
+export function toLineValues({ name, unitPriceMinor, taxable }: CatalogItemDetail): LineValues {
+  return { description: name, qty: "1", unitPriceMinor, taxable };
+}
 
 export function createLine(values: LineValues): EditableLine {
   return { ...values, key: randomUUID() };

@@ -8,8 +8,8 @@ import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Column } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
+import { toLoadedQuery } from "@/components/ui/QueryBoundary";
 import { QueryList } from "@/components/ui/QueryList";
-import { invalidateAllQueries } from "@/lib/api/queryClient";
 import type { JobSummary } from "@/lib/api/schema.generated";
 import { getDevice } from "@/lib/device/device";
 import { getEnclosingRegion, getPinCoordinates } from "@/lib/domain/geo";
@@ -57,7 +57,7 @@ export function JobMap({ jobs }: { jobs: JobSummary[] }) {
       )}
       <Column fill>
         <QueryList
-          query={{ data: listedJobs, error: null, isPaused: false, refetch: invalidateAllQueries }}
+          query={toLoadedQuery(listedJobs)}
           header={renderNotice()}
           getSectionTitle={(job) => t(getPinCoordinates(job.address) ? "map.pinnedSection" : "map.unpinnedSection")}
           renderRow={(job) => <MapJobRow job={job} position={position} />}

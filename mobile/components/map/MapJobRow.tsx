@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 
 import { StopMarker } from "@/components/map/markers";
 import type { Stop } from "@/components/map/stops";
+import { ActionRow } from "@/components/ui/ActionRow";
 import { Row } from "@/components/ui/Flex";
-import { ListRow } from "@/components/ui/ListRow";
-import { RowWithAction } from "@/components/ui/RowWithAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { JobBadge } from "@/components/ui/StatusBadges";
 import { Text } from "@/components/ui/Text";
 import type { JobSummary } from "@/lib/api/schema.generated";
@@ -29,25 +29,27 @@ export function MapJobRow({ job, position }: { job: Stop | JobSummary; position:
   const { formatTime } = useFormatters();
   const isStop = "coordinates" in job;
   const distance = isStop && position && formatDistance(position, job.coordinates);
-  const pinAction = {
-    icon: "location-outline" as const,
-    label: t("map.pin.set"),
-    onPress: () => router.push(`/jobs/${job.id}/pin`),
-  };
+  const pinButton = (
+    <IconButton
+      icon="location-outline"
+      label={t("map.pin.set")}
+      variant="tinted"
+      onPress={() => router.push(`/jobs/${job.id}/pin`)}
+    />
+  );
   return (
-    <RowWithAction action={!isStop && job.address ? pinAction : null}>
-      <ListRow
-        title={job.customer.name}
-        subtitle={job.address?.line ?? t("jobs.noAddress")}
-        leading={isStop && <StopMarker text={String(job.number)} status={job.status} />}
-        onPress={() => router.push(`/jobs/${job.id}`)}
-      >
-        <Row gap="sm" wrap style={styles.status}>
-          <JobBadge status={job.status} />
-          <Text variant="label">{joinDetails(job.start && formatTime(job.start), distance)}</Text>
-        </Row>
-      </ListRow>
-    </RowWithAction>
+    <ActionRow
+      title={job.customer.name}
+      subtitle={job.address?.line ?? t("jobs.noAddress")}
+      leading={isStop && <StopMarker text={String(job.number)} status={job.status} />}
+      action={!isStop && job.address && pinButton}
+      onPress={() => router.push(`/jobs/${job.id}`)}
+    >
+      <Row gap="sm" wrap style={styles.status}>
+        <JobBadge status={job.status} />
+        <Text variant="label">{joinDetails(job.start && formatTime(job.start), distance)}</Text>
+      </Row>
+    </ActionRow>
   );
 }
 

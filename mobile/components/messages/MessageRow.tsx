@@ -1,8 +1,10 @@
+import { CHANNEL_ICONS } from "@/components/messages/channelIcons";
 import { openComposerIfNeeded } from "@/components/messages/composer";
 import { type LoggedMessage, MessageSheet } from "@/components/messages/MessageSheet";
 import { describeFailure, describeMessage } from "@/components/messages/messageTexts";
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Text } from "@/components/ui/Text";
+import { TextButton } from "@/components/ui/TextButton";
 import { IconTile } from "@/components/ui/Tile";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useFormatters } from "@/lib/hooks/useFormatters";
@@ -10,8 +12,6 @@ import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { useResendMessage } from "@/lib/queries/messages";
 import { showToast } from "@/lib/store/toast";
-
-const CHANNEL_ICONS = { sms: "chatbubble-outline", email: "mail-outline", push: "notifications-outline" } as const;
 
 export function MessageRow({ message }: { message: LoggedMessage }) {
   const { id, channel, status, failure, canResend } = message;
@@ -31,7 +31,7 @@ export function MessageRow({ message }: { message: LoggedMessage }) {
         title={describeMessage(message)}
         subtitle={joinDetails(message.recipientName, formatDateTime(message.createdAt))}
         leading={<IconTile icon={CHANNEL_ICONS[channel]} tone={status === "failed" ? "danger" : "accent"} size={32} />}
-        action={canResend && { label: t("messages.resend"), needsConnection: true, onPress: resendAndClose }}
+        action={canResend && <TextButton label={t("messages.resend")} needsConnection onPress={resendAndClose} />}
         onPress={sheet.open}
       >
         {failure && (

@@ -2,20 +2,15 @@ import { router } from "expo-router";
 
 import { OptionSheet } from "@/components/forms/OptionSheet";
 import { SwitchRow } from "@/components/forms/SwitchField";
+import { CHANNEL_ICONS } from "@/components/messages/channelIcons";
 import { describeLeadTime } from "@/components/notificationRules/describeLeadTime";
 import { RowGroup } from "@/components/ui/Card";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { ListRow, ValueRow } from "@/components/ui/ListRow";
-import type { Channel, NotificationRuleDetail } from "@/lib/api/schema.generated";
+import type { NotificationRuleDetail } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
 import { useUpdateNotificationRule } from "@/lib/queries/notificationRules";
-
-const CHANNEL_ICONS: Record<Channel, IconName> = {
-  sms: "chatbubble-outline",
-  email: "mail-outline",
-  push: "notifications-outline",
-};
 
 export function RuleCard({ rule }: { rule: NotificationRuleDetail }) {
   const { event, channel, leadMinutes } = rule;

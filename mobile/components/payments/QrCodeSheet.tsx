@@ -1,4 +1,4 @@
-import { copyLink } from "@/components/documents/DocumentActions";
+import { copyLink } from "@/components/documents/copyLink";
 import { PaidSheet } from "@/components/payments/PaidSheet";
 import { QrCodeImage } from "@/components/payments/QrCode";
 import { Button } from "@/components/ui/Button";

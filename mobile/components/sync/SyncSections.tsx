@@ -1,12 +1,11 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
 
 import { confirmDiscardUnsent } from "@/components/sync/confirmDiscardUnsent";
 import { describeChange, WriteRow } from "@/components/sync/WriteRow";
+import { ActionRow } from "@/components/ui/ActionRow";
 import { RowGroup } from "@/components/ui/Card";
-import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
-import { ListRow, ValueRow } from "@/components/ui/ListRow";
+import { ValueRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { IconTile } from "@/components/ui/Tile";
 import { useFormatters } from "@/lib/hooks/useFormatters";
@@ -17,7 +16,6 @@ import type { JobWindow } from "@/lib/offline/jobWindow";
 import { removeWrite, useWriteQueue } from "@/lib/offline/writeQueue";
 import { useCatalogQuery } from "@/lib/queries/catalog";
 import { useCustomerDirectoryQuery } from "@/lib/queries/customerDirectory";
-import { spacing } from "@/lib/theme/metrics";
 
 function DiscardButton({ description, onDiscard }: { description: string; onDiscard: () => Promise<void> }) {
   return (
@@ -61,17 +59,16 @@ export function Drafts() {
     <Section title={t("sync.drafts.title")}>
       <RowGroup>
         {drafts.map((draft) => (
-          <Row key={draft.id} style={styles.draftRow}>
-            <Column fill>
-              <ListRow
-                title={t(`sync.drafts.${draft.kind}`)}
-                subtitle={joinDetails(draft.customer?.name, formatDay(toBusinessDate(draft.updatedAt)))}
-                leading={<IconTile icon="receipt-outline" tone="neutral" />}
-                onPress={() => router.push(getEditorPath(draft))}
-              />
-            </Column>
-            <DiscardButton description={t(`sync.drafts.${draft.kind}`)} onDiscard={() => deleteDraft(draft.id)} />
-          </Row>
+          <ActionRow
+            key={draft.id}
+            title={t(`sync.drafts.${draft.kind}`)}
+            subtitle={joinDetails(draft.customer?.name, formatDay(toBusinessDate(draft.updatedAt)))}
+            leading={<IconTile icon="receipt-outline" tone="neutral" />}
+            action={
+              <DiscardButton description={t(`sync.drafts.${draft.kind}`)} onDiscard={() => deleteDraft(draft.id)} />
+            }
+            onPress={() => router.push(getEditorPath(draft))}
+          />
         ))}
       </RowGroup>
     </Section>
@@ -99,5 +96,3 @@ export function OfflineAvailability({ jobWindow }: { jobWindow: JobWindow | unde
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ draftRow: { paddingRight: spacing.lg } });

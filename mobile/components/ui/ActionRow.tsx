@@ -1,22 +1,18 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "@/components/ui/Flex";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
-import { TextButton, type TextButtonProps } from "@/components/ui/TextButton";
 import { spacing } from "@/lib/theme/metrics";
 
-/** A tappable row with a second action. The two are siblings, because a screen reader skips a nested button. */
-export function ActionRow({ action, ...rowProps }: ListRowProps & { action: TextButtonProps | false }) {
+/** A tappable row with an `action` button. The two are siblings, because a screen reader skips a nested button. */
+export function ActionRow({ action, ...rowProps }: ListRowProps & { action: ReactNode }) {
   return (
     <Row align="stretch">
       <Column fill>
         <ListRow {...rowProps} />
       </Column>
-      {action && (
-        <View style={styles.action}>
-          <TextButton {...action} />
-        </View>
-      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Row>
   );
 }

@@ -9,7 +9,7 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles().divider} />;
 }
 

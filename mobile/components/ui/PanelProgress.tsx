@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Meter } from "@/components/ui/Meter";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
@@ -9,10 +8,7 @@ export function PanelProgress({ value, total, label }: { value: number; total: n
   const styles = useStyles();
   return (
     <>
-      <View style={styles.track}>
-        <View style={[styles.bar, { flex: value }]} />
-        <View style={{ flex: Math.max(total - value, 0) }} />
-      </View>
+      <Meter fraction={Math.min(value / total, 1)} color="primary" style={styles.track} />
       <Text variant="secondary" color="onPanelSecondary" aria-live="polite">
         {label}
       </Text>
@@ -21,12 +17,5 @@ export function PanelProgress({ value, total, label }: { value: number; total: n
 }
 
 const useStyles = createStyles((colors) => ({
-  track: {
-    flexDirection: "row",
-    height: 4,
-    marginTop: spacing.md,
-    marginBottom: spacing.xs,
-    backgroundColor: colors.panelTrack,
-  },
-  bar: { backgroundColor: colors.primary },
+  track: { height: 4, marginTop: spacing.md, marginBottom: spacing.xs, backgroundColor: colors.panelTrack },
 }));

@@ -5,6 +5,7 @@ import { Screen } from "@/components/ui/Screen";
 import type { ScreenHeaderProps } from "@/components/ui/ScreenHeader";
 import { PageSkeleton } from "@/components/ui/Skeleton";
 import { hasErrorCode } from "@/lib/api/errors";
+import { invalidateAllQueries } from "@/lib/api/queryClient";
 
 /** The part of a TanStack query result that the shared states read. */
 export interface QueryState<T> {
@@ -18,6 +19,11 @@ interface QueryBoundaryProps<T> {
   query: QueryState<T>;
   skeleton?: ReactNode;
   children: (data: T) => ReactNode;
+}
+
+/** Wraps `data` that is already in memory for a component that takes a query. */
+export function toLoadedQuery<T>(data: T): QueryState<T> {
+  return { data, error: null, isPaused: false, refetch: invalidateAllQueries };
 }
 
 /** Cached data outlives every failed refetch but one that says the record is gone. */

@@ -6,6 +6,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 import { PanelProgress } from "@/components/ui/PanelProgress";
+import { toLoadedQuery } from "@/components/ui/QueryBoundary";
 import { QueryList } from "@/components/ui/QueryList";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { SummaryPanel } from "@/components/ui/SummaryPanel";
@@ -13,7 +14,6 @@ import { Text } from "@/components/ui/Text";
 import { IconTile } from "@/components/ui/Tile";
 import { addListKey, sumBalances } from "@/components/unbilled/plannedInvoices";
 import type { InvoiceBatch } from "@/components/unbilled/useInvoiceBatch";
-import { invalidateAllQueries } from "@/lib/api/queryClient";
 import type { PlannedInvoice } from "@/lib/api/schema.generated";
 import type { Action } from "@/lib/hooks/useAction";
 import { useFormatters } from "@/lib/hooks/useFormatters";
@@ -83,7 +83,7 @@ export function BatchScreen({ batch, onResume }: { batch: InvoiceBatch; onResume
   return (
     <Screen title={t("billing.unbilled.title")} footer={!isRunning && footer}>
       <QueryList
-        query={{ data: rows, error: null, isPaused: false, refetch: invalidateAllQueries }}
+        query={toLoadedQuery(rows)}
         header={header}
         getSectionTitle={({ problem }) => t(problem ? "billing.unbilled.notSent" : "billing.unbilled.sent")}
         renderRow={(result) => <ResultRow result={result} />}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 
 import { ActionRow } from "@/components/ui/ActionRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { TextButton } from "@/components/ui/TextButton";
 import type { PlannedInvoice } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
@@ -36,11 +37,9 @@ export function CustomerJobsSheet({ plans, onClose }: { plans: PlannedInvoice[];
           title={title}
           subtitle={joinDetails(formatDate(serviceDate), formatMoney(totalMinor))}
           action={
-            !hasDraft && {
-              label: t("billing.unbilled.noCharge"),
-              needsConnection: true,
-              onPress: () => markNoCharge(id),
-            }
+            !hasDraft && (
+              <TextButton label={t("billing.unbilled.noCharge")} needsConnection onPress={() => markNoCharge(id)} />
+            )
           }
           onPress={() => openJob(id)}
         />

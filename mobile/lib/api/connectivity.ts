@@ -8,7 +8,7 @@ import { getBackoffDelayMs } from "@/lib/domain/backoff";
 const PROBE_TIMEOUT_MS = 10_000;
 
 /** "unreachable" means that the phone has a network, but the server does not answer over it. */
-export type Connectivity = "online" | "offline" | "unreachable";
+type Connectivity = "online" | "offline" | "unreachable";
 
 export const useConnectivity = create<Connectivity>(() => "online");
 

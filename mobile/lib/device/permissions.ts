@@ -1,4 +1,4 @@
-export type DevicePermission = "camera" | "photos" | "location" | "notifications";
+export type DevicePermission = "camera" | "location" | "notifications";
 
 export class PermissionDeniedError extends Error {
   constructor(readonly permission: DevicePermission) {

@@ -5,8 +5,8 @@ import { Platform } from "react-native";
 const ANDROID_CHANNEL_ID = "default";
 
 /** "unavailable" means that this build cannot receive push notifications at all. */
-export type PushPermission = "granted" | "denied" | "unavailable";
-export type PushData = Record<string, unknown>;
+type PushPermission = "granted" | "denied" | "unavailable";
+type PushData = Record<string, unknown>;
 
 /** Each `subscribe` method returns the function that unsubscribes. */
 export interface PushAdapter {

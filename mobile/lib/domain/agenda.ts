@@ -1,6 +1,6 @@
 import type { JobStatus } from "@/lib/domain/jobStatus";
 
-export interface Agenda<Job> {
+interface Agenda<Job> {
   /** The job in progress, else the one en route, else the earliest open one. */
   nextJob: Job | undefined;
   laterJobs: Job[];

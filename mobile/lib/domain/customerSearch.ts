@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "@/lib/domain/text";
+import { normalizeSearchText, splitSearchTerms } from "@/lib/domain/text";
 
 interface SearchableCustomer {
   name: string;
@@ -27,6 +27,6 @@ function matchesTerm(customer: SearchableCustomer, term: string): boolean {
 
 /** Keeps the customers whose name, phone, e-mail and addresses together hold every word of `query`. */
 export function searchCustomers<T extends SearchableCustomer>(customers: T[], query: string): T[] {
-  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const terms = splitSearchTerms(query);
   return customers.filter((customer) => terms.every((term) => matchesTerm(customer, term)));
 }

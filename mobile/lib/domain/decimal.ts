@@ -17,8 +17,8 @@ export function divideHalfUp(numerator: bigint, denominator: bigint): bigint {
   return (2n * numerator + denominator) / (2n * denominator);
 }
 
-export type DecimalError = "invalid" | "ambiguous" | "tooManyDecimals";
-export type ParsedDecimal = { value: string } | { error: DecimalError };
+type DecimalError = "invalid" | "ambiguous" | "tooManyDecimals";
+type ParsedDecimal = { value: string } | { error: DecimalError };
 
 // Groups of two digits before the last group allow the Indian style, 1,23,456.
 const POINT_DECIMAL_PATTERN = /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;

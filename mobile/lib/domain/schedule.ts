@@ -23,7 +23,7 @@ export interface Segment<Job> {
   isContinuation: boolean;
 }
 
-export interface Block<Job> extends Segment<Job> {
+interface Block<Job> extends Segment<Job> {
   bottomMinute: number;
   laneIndex: number;
   laneCount: number;

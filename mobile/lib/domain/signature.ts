@@ -1,7 +1,7 @@
 export type Point = [x: number, y: number];
 export type Strokes = Point[][];
 
-export interface PadSize {
+interface PadSize {
   width: number;
   height: number;
 }

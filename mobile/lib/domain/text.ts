@@ -6,9 +6,13 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
 /** Keeps the items whose text holds every word of `query`. */
 export function filterByQuery<T>(items: T[], query: string, getText: (item: T) => string): T[] {
-  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  const terms = splitSearchTerms(query);
   if (terms.length === 0) return items;
   return items.filter((item) => {
     const text = normalizeSearchText(getText(item));

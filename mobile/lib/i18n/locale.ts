@@ -3,7 +3,7 @@ import { getCalendars, getLocales } from "expo-localization";
 // Xiaomi phones report a free-form system property as the region, and Intl throws on a malformed language tag.
 const REGION_SUBTAG_PATTERN = /^([A-Z]{2}|\d{3})$/;
 
-export interface PhoneLocale {
+interface PhoneLocale {
   /** The locale in which amounts are written. */
   languageTag: string;
   country: string;

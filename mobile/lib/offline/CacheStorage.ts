@@ -14,7 +14,7 @@ const MAX_ROW_LENGTH = 250_000;
 /** Entries with a lower priority are evicted first. The app cannot start offline without the required ones. */
 export const CACHE_PRIORITIES = { visited: 0, prefetched: 1, required: 2 };
 
-export interface CacheEntry {
+interface CacheEntry {
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;

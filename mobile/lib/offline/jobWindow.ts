@@ -1,9 +1,9 @@
 import type { JobDetail, JobSummary } from "@/lib/api/schema.generated";
 import { addCalendarDays, type CalendarDate, getToday, toTimestamp } from "@/lib/domain/dates";
+import { getEndMs } from "@/lib/domain/schedule";
 
 const PAST_DAY_COUNT = 1;
 const FUTURE_DAY_COUNT = 7;
-const MS_PER_MINUTE = 60_000;
 
 export interface DateRange {
   fromDate: CalendarDate;
@@ -30,6 +30,6 @@ export function filterJobsByRange(jobs: JobSummary[], { fromDate, toDate }: Date
   const rangeEnd = Date.parse(toTimestamp(addCalendarDays(toDate, 1), "00:00", timeZone));
   return jobs.filter(
     ({ start, durationMin }) =>
-      start !== null && Date.parse(start) < rangeEnd && Date.parse(start) + durationMin * MS_PER_MINUTE > rangeStart,
+      start !== null && Date.parse(start) < rangeEnd && getEndMs({ start, durationMin }) > rangeStart,
   );
 }

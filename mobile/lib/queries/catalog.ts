@@ -1,18 +1,16 @@
-import { queryOptions, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import { api } from "@/lib/api/client";
 import { fetchAllPages } from "@/lib/api/pagination";
 import type { CatalogItemInput } from "@/lib/api/schema.generated";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
-export const catalogQueryOptions = queryOptions({
-  queryKey: ["catalog"],
-  queryFn: () => fetchAllPages((query) => api.get("/catalog-items", { query })),
-  meta: { tables: ["catalog_items", "businesses"] },
-});
-
 export function useCatalogQuery() {
-  return useQuery(catalogQueryOptions);
+  return useQuery({
+    queryKey: ["catalog"],
+    queryFn: () => fetchAllPages((query) => api.get("/catalog-items", { query })),
+    meta: { tables: ["catalog_items", "businesses"] },
+  });
 }
 
 /** Creates the item if `id` is undefined. */

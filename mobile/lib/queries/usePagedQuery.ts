@@ -9,12 +9,11 @@ import { useIsFocused } from "expo-router";
 
 import type { Page, PageFetcher } from "@/lib/api/pagination";
 
-export type PagedQuery<T> = UseInfiniteQueryResult<T[]>;
+type PagedQuery<T> = UseInfiniteQueryResult<T[]>;
 
 interface PagedQueryOptions {
   /** Shows the previous key's items while the new ones load, as a search should. */
   keepsPreviousItems?: boolean;
-  enabled?: boolean;
   /** Limits live updates to changes in these server tables. */
   tables?: string[];
 }
@@ -26,7 +25,7 @@ function flattenPages<T>(data: InfiniteData<Page<T>>): T[] {
 export function usePagedQuery<T>(
   queryKey: QueryKey,
   fetchPage: PageFetcher<T>,
-  { keepsPreviousItems, enabled, tables }: PagedQueryOptions = {},
+  { keepsPreviousItems, tables }: PagedQueryOptions = {},
 ): PagedQuery<T> {
   return useInfiniteQuery({
     queryKey,
@@ -35,7 +34,6 @@ export function usePagedQuery<T>(
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<T>,
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
-    enabled,
     meta: { tables },
     // A refetch requests every loaded page, so a hidden list waits until it is shown again.
     subscribed: useIsFocused(),

@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
-export type AppearanceSetting = (typeof APPEARANCES)[number];
+type AppearanceSetting = (typeof APPEARANCES)[number];
 
 interface Preferences {
   appearance: AppearanceSetting;

@@ -6,9 +6,9 @@ import { listJobs, type ScheduleSelection } from "@/components/schedule/selectio
 import type { Workday } from "@/components/schedule/useScheduleQuery";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { toLoadedQuery } from "@/components/ui/QueryBoundary";
 import { QueryList } from "@/components/ui/QueryList";
 import { Text } from "@/components/ui/Text";
-import { invalidateAllQueries } from "@/lib/api/queryClient";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
@@ -34,7 +34,7 @@ export function DayList({ workdays, selection }: { workdays: Workday[]; selectio
 
   return (
     <QueryList
-      query={{ data: jobs, error: null, isPaused: false, refetch: invalidateAllQueries }}
+      query={toLoadedQuery(jobs)}
       header={canDispatch && jobs.length > 1 && <Text variant="secondary">{t("schedule.reorder.chooseAssignee")}</Text>}
       getSectionTitle={getSectionTitle}
       renderRow={(job) => <DayJobRow job={job} />}

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FieldPair } from "@/components/forms/FieldPair";
 import { SelectField } from "@/components/forms/SelectField";
 import { SwitchField } from "@/components/forms/SwitchField";
-import { FieldPair } from "@/components/jobForm/FieldPair";
 import { navigateBack } from "@/components/navigation/useCloseScreen";
 import { DayMovePreview } from "@/components/schedule/moveDay/DayMovePreview";
 import { DayMoveResultScreen } from "@/components/schedule/moveDay/DayMoveResultScreen";

@@ -2,16 +2,15 @@ import { useLocalSearchParams } from "expo-router";
 
 import { CancelledJobScreen } from "@/components/jobForm/CancelledJobScreen";
 import { EditJobScreen } from "@/components/jobForm/EditJobScreen";
+import { JobLoader } from "@/components/jobs/JobLoader";
 import { RequirePermission } from "@/components/navigation/RequirePermission";
-import { QueryScreen } from "@/components/ui/QueryBoundary";
 import { t } from "@/lib/i18n";
-import { useJobQuery } from "@/lib/queries/jobs";
 
 export default function EditJobRoute() {
-  const { jobId, field } = useLocalSearchParams<{ jobId: string; field?: "repeat" }>();
+  const { field } = useLocalSearchParams<{ field?: "repeat" }>();
   return (
     <RequirePermission permission="dispatch_jobs">
-      <QueryScreen title={t("jobForm.edit")} query={useJobQuery(jobId)}>
+      <JobLoader title={t("jobForm.edit")}>
         {(job) =>
           job.status === "cancelled" ? (
             <CancelledJobScreen />
@@ -19,7 +18,7 @@ export default function EditJobRoute() {
             <EditJobScreen job={job} opensRepeat={field === "repeat"} />
           )
         }
-      </QueryScreen>
+      </JobLoader>
     </RequirePermission>
   );
 }
