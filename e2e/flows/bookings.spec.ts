@@ -4,15 +4,12 @@ import type { BrowserContext } from "@playwright/test";
 
 import type { TestUser } from "../../dev/testApi";
 import { expect, test } from "../support/fixtures";
+import { openBookingForm, submitBookingForm } from "../support/publicPages";
 
 async function submitPublicForm(context: BrowserContext, owner: TestUser): Promise<void> {
   const page = await context.newPage();
-  await page.goto((await owner.get("/booking-link")).url);
-  await page.getByLabel("What do you need?").fill("No hot water upstairs");
-  await page.getByLabel("Address").fill("205 Willow Avenue");
-  await page.getByLabel("Your name").fill("Nina Patel");
-  await page.getByLabel("Phone").fill("(202) 555-0162");
-  await page.getByRole("button", { name: "Send request" }).click();
+  await openBookingForm(page, owner);
+  await submitBookingForm(page);
   await expect(page.getByRole("heading", { name: "Request sent" })).toBeVisible();
   await page.close();
 }

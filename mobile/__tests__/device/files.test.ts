@@ -56,16 +56,27 @@ test("downloadAndShare shares nothing after a failed download", async () => {
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test("the phone's build of axios sends a file part by URI, and leaves the multipart header to React Native", async () => {
-  const request = { onloadend: null, open: jest.fn(), setRequestHeader: jest.fn(), status: 200 };
-  request.send = jest.fn(() => request.onloadend());
-  globalThis.XMLHttpRequest = jest.fn(() => request);
-  globalThis.FormData = NativeFormData;
-  const form = new FormData();
-  await nativeFiles.appendToForm(form, "file", { uri: "file:///a.jpeg", name: "a.jpeg", mimeType: "image/jpeg" });
+describe("the phone's build of axios", () => {
+  async function postFile() {
+    const request = { onloadend: null, open: jest.fn(), setRequestHeader: jest.fn(), status: 200 };
+    request.send = jest.fn(() => request.onloadend());
+    globalThis.XMLHttpRequest = jest.fn(() => request);
+    globalThis.FormData = NativeFormData;
+    const form = new FormData();
+    await nativeFiles.appendToForm(form, "file", { uri: "file:///a.jpeg", name: "a.jpeg", mimeType: "image/jpeg" });
+    await jest.requireActual("axios/dist/browser/axios.cjs").post("/photos", form, { adapter: "xhr" });
+    return request;
+  }
 
-  await jest.requireActual("axios/dist/browser/axios.cjs").post("/photos", form, { adapter: "xhr" });
+  test("sends a file part by URI", async () => {
+    const request = await postFile();
 
-  expect(request.send.mock.lastCall[0].getParts()).toMatchObject([{ uri: "file:///a.jpeg", type: "image/jpeg" }]);
-  expect(request.setRequestHeader).not.toHaveBeenCalledWith("Content-Type", expect.anything());
+    expect(request.send.mock.lastCall[0].getParts()).toMatchObject([{ uri: "file:///a.jpeg", type: "image/jpeg" }]);
+  });
+
+  test("leaves the multipart header to React Native", async () => {
+    const request = await postFile();
+
+    expect(request.setRequestHeader).not.toHaveBeenCalledWith("Content-Type", expect.anything());
+  });
 });

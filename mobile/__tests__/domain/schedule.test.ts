@@ -61,7 +61,7 @@ test("a job that ends at midnight is absent from the next day", () => {
   expect(listSegments([buildJob("23:00")], toZonedDay("2036-01-16", TIME_ZONE))).toEqual([]);
 });
 
-test("overlapping jobs share the width, and a back-to-back job gets all of it", () => {
+test("only overlapping jobs share the width", () => {
   expect(listLanes([buildJob("09:00"), buildJob("09:30"), buildJob("10:30")])).toEqual([
     [0, 2],
     [1, 2],

@@ -136,15 +136,23 @@ test("a drag causes no render per frame in a week of 300 jobs", async () => {
   expect(mockOnRender.mock.calls.length).toBeLessThan(frameCount / 20);
 });
 
-test("a technician sees only their own jobs, and cannot drag them", async () => {
-  const technician = await owner.addStaff("technician");
-  const ownJob = await bookJob(owner, "Corner Cafe", "09:00", { assigneeId: await technician.getMemberId() });
+describe("a technician", () => {
+  let ownJob;
 
-  await renderApp({ user: technician, path: SCHEDULE_PATH });
+  beforeEach(async () => {
+    const technician = await owner.addStaff("technician");
+    ownJob = await bookJob(owner, "Corner Cafe", "09:00", { assigneeId: await technician.getMemberId() });
+    await renderApp({ user: technician, path: SCHEDULE_PATH });
+    await screen.findByLabelText(/^Corner Cafe/);
+  });
 
-  await screen.findByLabelText(/^Corner Cafe/);
-  expect(screen.queryByLabelText(/^Pine Motel|^Add a job|^New job/)).not.toBeOnTheScreen();
-  expect(getByGestureTestId(`drag-${ownJob.id}`).config.enabled).toBe(false);
+  test("sees only their own jobs", () => {
+    expect(screen.queryByLabelText(/^Pine Motel|^Add a job|^New job/)).not.toBeOnTheScreen();
+  });
+
+  test("cannot drag a job", () => {
+    expect(getByGestureTestId(`drag-${ownJob.id}`).config.enabled).toBe(false);
+  });
 });
 
 test("reordering the list shows the new times without saving them", async () => {
