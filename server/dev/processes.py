@@ -70,6 +70,9 @@ def build_environment(settings: Settings, **variables: str) -> Environment:
         "STORAGE_DIRECTORY": str(settings.storage_directory),
         "EMAIL_FROM_ADDRESS": settings.email_from_address,
         "SMTP_HOST": "127.0.0.1",
+        # Without these two, glibc retains the freed memory of password hashes and images in each thread's arena.
+        "MALLOC_ARENA_MAX": "1",
+        "MALLOC_MMAP_THRESHOLD_": "1048576",
         **variables,
     }
 
