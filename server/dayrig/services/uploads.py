@@ -32,7 +32,7 @@ def reencode_image(source: BinaryIO, encoding: ImageEncoding) -> bytes:
     """Decode `source`, turn it upright, shrink it and encode its pixels without any metadata."""
     too_large_error = ImageTooLargeError(limit_megapixels=MAX_IMAGE_PIXELS // 1_000_000)
     try:
-        with Image.open(source, formats=["JPEG", "PNG", "WEBP"]) as image:
+        with Image.open(source, formats=["JPEG", "PNG"]) as image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise too_large_error
             if max(image.size) > MAX_IMAGE_SIDE_PIXELS:

@@ -40,7 +40,9 @@ def test_upload_applies_exif_orientation(admin_client):
 
 
 @pytest.mark.parametrize(
-    "content", [b"", b"<svg/>", encode_image((900, 900))[:2000]], ids=["empty", "svg", "truncated"]
+    "content",
+    [b"", b"<svg/>", encode_image((900, 900))[:2000], encode_image(image_format="webp")],
+    ids=["empty", "svg", "truncated", "webp"],
 )
 def test_upload_refuses_undecodable_file(admin_client, content):
     assert get_error(put_logo(admin_client, content)) == (422, "invalid_image")

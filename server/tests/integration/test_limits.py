@@ -72,7 +72,7 @@ def test_upload_past_limit_is_refused(client):
     assert post_photo(client, encode_image().ljust(15 * MEBIBYTE + 1)).json()["details"] == {"limitMib": 15}
 
 
-@pytest.mark.parametrize(("image_format", "mode"), [("png", "RGBA"), ("jpeg", "CMYK"), ("webp", "RGBA")])
+@pytest.mark.parametrize(("image_format", "mode"), [("png", "RGBA"), ("jpeg", "CMYK")])
 def test_concurrent_images_at_pixel_limit_are_accepted(client, image_format, mode):
     content = encode_blank_image((10_000, 5000), image_format, mode)
 

@@ -14,7 +14,7 @@ class IdempotencyKeyReusedError(InvalidInputError):
 
 class InvalidImageError(InvalidInputError):
     code = "invalid_image"
-    message = "file is not a complete JPEG, PNG or WebP image."
+    message = "file is not a complete JPEG or PNG image."
     field = "file"
 
 
