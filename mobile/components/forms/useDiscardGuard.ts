@@ -20,6 +20,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => vo
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (!(await confirmDiscard())) return;
     onDiscard?.();
-    navigation.dispatch(data.action);
+    // `source` would default to this screen's key, and a parent stack ignores an action from a key it does not hold.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 }

@@ -13,9 +13,10 @@ import { t } from "@/lib/i18n";
 import { HEADER_HEIGHT, SIDEBAR_WIDTH, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
+/** Dispatches a single action, so that a discard guard that blocks it keeps its form on screen. */
 function openDestination(path: string): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(path);
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
 }
 
 export function Sidebar() {

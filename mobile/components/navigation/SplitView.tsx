@@ -25,12 +25,15 @@ export function SplitView<T>({ getPath, renderList, renderDetail, emptyDetail }:
   const styles = useStyles();
   const { hasDetailPane } = useLayout();
   const [selected, setSelected] = useState<T | null>(null);
+  // A slow deletion closes its pane late, when another row may be selected.
+  const closeDetail = () => setSelected((current) => (current === selected ? null : current));
+
   if (!hasDetailPane) return renderList({ selected: null, select: (selection) => router.push(getPath(selection)) });
 
   return (
     <Row fill align="stretch">
       <View style={styles.list}>{renderList({ selected, select: setSelected })}</View>
-      <DetailPaneContext value={() => setSelected(null)}>
+      <DetailPaneContext value={closeDetail}>
         <Column fill key={selected && getPath(selected)}>
           {selected ? renderDetail(selected) : <Screen title="">{emptyDetail}</Screen>}
         </Column>
