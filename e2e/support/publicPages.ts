@@ -13,7 +13,7 @@ type Fields = Record<string, unknown>;
 type PageOpener = (page: Page, owner: TestUser) => Promise<unknown>;
 
 export const LONG_NAME = "The Greater Springfield Homeowners and Residents Association";
-export const LINE_ITEMS = [
+const LINE_ITEMS = [
   buildLine(115_000, { description: "50 gal water heater", taxable: true }),
   buildLine(12_000, { description: "Installation labor", qty: "2.5" }),
 ];

@@ -9,7 +9,7 @@ import { formatDecimal } from "@/lib/i18n/locale";
 import { contentColumn, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
-export function AmountLine({ label, amountMinor, isTotal }: { label: string; amountMinor: number; isTotal?: boolean }) {
+function AmountLine({ label, amountMinor, isTotal }: { label: string; amountMinor: number; isTotal?: boolean }) {
   const styles = useStyles();
   const { formatMoney } = useFormatters();
   return (

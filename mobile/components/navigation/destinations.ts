@@ -5,7 +5,7 @@ import type navigationTexts from "@/lib/i18n/en/navigation.json";
 import { useAccount } from "@/lib/queries/account";
 import { useNewBookingCount } from "@/lib/queries/bookings";
 
-export interface Destination {
+interface Destination {
   name: keyof typeof navigationTexts;
   path: string;
   icon: IconName;
