@@ -6,7 +6,7 @@ import { ProfileSheet } from "@/components/account/ProfileSheet";
 import { SettingsRow } from "@/components/settings/SettingsRow";
 import { confirmSignOut } from "@/components/sync/confirmSignOut";
 import { RowGroup } from "@/components/ui/Card";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { t } from "@/lib/i18n";
 import type billingTexts from "@/lib/i18n/en/billing.json";

@@ -5,7 +5,7 @@ import { InvoiceList } from "@/components/billing/InvoiceList";
 import type { DocumentKind } from "@/components/documents/documentForm";
 import type { ListSelection } from "@/components/navigation/SplitView";
 import { SearchButton } from "@/components/search/SearchButton";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { t } from "@/lib/i18n";

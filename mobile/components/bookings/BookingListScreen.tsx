@@ -4,7 +4,7 @@ import { useState } from "react";
 import { BookingRow } from "@/components/bookings/BookingRow";
 import type { ListSelection } from "@/components/navigation/SplitView";
 import { Button } from "@/components/ui/Button";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { QueryList } from "@/components/ui/QueryList";

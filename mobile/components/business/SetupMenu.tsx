@@ -1,4 +1,4 @@
-import { PasswordConfirmationSheet } from "@/components/settings/DeletionBar";
+import { PasswordConfirmationSheet } from "@/components/settings/PasswordConfirmationSheet";
 import { OverflowMenu } from "@/components/ui/Menu";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { CatalogItemSheet } from "@/components/catalog/CatalogItemSheet";
 import { RowGroup } from "@/components/ui/Card";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { AddRow, ValueRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";

@@ -19,7 +19,7 @@ import { calculateLiveTotals, toPricing } from "@/components/lineItems/pricing";
 import { PricingField } from "@/components/lineItems/PricingField";
 import { TotalBar } from "@/components/lineItems/Totals";
 import { Button } from "@/components/ui/Button";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { Column } from "@/components/ui/Flex";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";

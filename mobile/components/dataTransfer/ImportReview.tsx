@@ -7,7 +7,7 @@ import { useDiscardGuard } from "@/components/forms/useDiscardGuard";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { RowGroup } from "@/components/ui/Card";
-import { type Choice, ChoiceGroup } from "@/components/ui/Chip";
+import { type Choice, ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";

@@ -1,5 +1,5 @@
 import { Button } from "@/components/ui/Button";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";

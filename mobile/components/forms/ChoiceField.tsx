@@ -1,7 +1,7 @@
 import { type FieldValues, useController } from "react-hook-form";
 
 import { FieldFrame, type FieldProps } from "@/components/forms/FieldFrame";
-import { ChoiceGroup, type ChoiceGroupProps } from "@/components/ui/Chip";
+import { ChoiceGroup, type ChoiceGroupProps } from "@/components/ui/ChoiceGroup";
 
 type ChoiceFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Pick<ChoiceGroupProps<unknown>, "choices" | "layout">;

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { MessageRow } from "@/components/messages/MessageRow";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";

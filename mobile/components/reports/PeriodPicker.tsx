@@ -10,9 +10,10 @@ import { RowGroup } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import type { ReportPreset } from "@/lib/api/schema.generated";
+import type { DateRange } from "@/lib/domain/dates";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { t } from "@/lib/i18n";
-import type { DateRange, ReportPeriod } from "@/lib/queries/reports";
+import type { ReportPeriod } from "@/lib/queries/reports";
 
 type PeriodName = ReportPreset | "custom";
 

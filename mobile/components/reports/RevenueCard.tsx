@@ -5,7 +5,7 @@ import { RevenueChart } from "@/components/reports/RevenueChart";
 import { useDateRangeFormatter } from "@/components/reports/useDateRangeFormatter";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";

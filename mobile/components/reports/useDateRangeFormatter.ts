@@ -2,10 +2,9 @@ import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 
-import type { CalendarDate } from "@/lib/domain/dates";
+import type { CalendarDate, DateRange } from "@/lib/domain/dates";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { getPhoneLocale } from "@/lib/i18n/locale";
-import type { DateRange } from "@/lib/queries/reports";
 
 export function formatMonthAndDay(date: CalendarDate): string {
   return format(parseISO(date), getPhoneLocale().country === "US" ? "MMM d" : "d MMM");

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { JobRow } from "@/components/jobs/JobRow";
 import { SearchButton } from "@/components/search/SearchButton";
 import { Button } from "@/components/ui/Button";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { QueryList } from "@/components/ui/QueryList";

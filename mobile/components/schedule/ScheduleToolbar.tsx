@@ -5,7 +5,7 @@ import { useDragController } from "@/components/schedule/drag/DragContext";
 import { shortenName } from "@/components/schedule/labels";
 import { listJobs, type SelectionProps, selectWorkdays } from "@/components/schedule/selection";
 import type { Workweek } from "@/components/schedule/useScheduleQuery";
-import { ChoiceGroup } from "@/components/ui/Chip";
+import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
 import { Column, Row } from "@/components/ui/Flex";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextButton } from "@/components/ui/TextButton";

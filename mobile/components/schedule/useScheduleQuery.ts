@@ -12,7 +12,7 @@ import { useJobListQuery, useJobRangeQuery } from "@/lib/queries/jobs";
 import { useMembersQuery } from "@/lib/queries/members";
 import { type ScheduledJob, useOptimisticJobs } from "@/lib/queries/schedule";
 
-export interface Assignee {
+interface Assignee {
   id: string;
   name: string;
   /** False for a removed member, whose past jobs stay on the schedule. */

@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { Drafts } from "@/components/sync/Drafts";
 import { RefusedWrites } from "@/components/sync/JobSyncNotices";
+import { OfflineAvailability } from "@/components/sync/OfflineAvailability";
+import { PendingWrites } from "@/components/sync/PendingWrites";
 import { HidesSyncBannerContext } from "@/components/sync/SyncBanner";
-import { Drafts, OfflineAvailability, PendingWrites } from "@/components/sync/SyncSections";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { ActionBar, Screen } from "@/components/ui/Screen";

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { type AccessibilityProps, ScrollView, type ViewStyle } from "react-native";
 
-import { Row } from "@/components/ui/Flex";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Action } from "@/lib/hooks/useAction";
-import { halfRow, MIN_TOUCH_SIZE, spacing } from "@/lib/theme/metrics";
+import { MIN_TOUCH_SIZE, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
 interface ChipProps extends AccessibilityProps {
@@ -43,46 +42,6 @@ export function ChipScroller({ children }: { children: ReactNode }) {
       {children}
     </ScrollView>
   );
-}
-
-const CHIP_STYLES_BY_LAYOUT = {
-  segmented: { flex: 1, paddingHorizontal: spacing.xs },
-  grid: halfRow,
-  wrap: { flexGrow: 1 },
-  scroll: {},
-} satisfies Record<string, ViewStyle>;
-
-export interface Choice<T> {
-  value: T;
-  label: string;
-}
-
-export interface ChoiceGroupProps<T> {
-  choices: Choice<T>[];
-  value: T | null;
-  onChange: (value: T) => void;
-  /** `segmented` is one line of equal widths, and `grid` is two equal columns. */
-  layout?: keyof typeof CHIP_STYLES_BY_LAYOUT;
-}
-
-export function ChoiceGroup<T>({ choices, value, onChange, layout = "segmented" }: ChoiceGroupProps<T>) {
-  const chips = choices.map((choice, index) => (
-    <Chip
-      key={index}
-      role="radio"
-      aria-checked={choice.value === value}
-      label={choice.label}
-      isSelected={choice.value === value}
-      style={CHIP_STYLES_BY_LAYOUT[layout]}
-      onPress={() => onChange(choice.value)}
-    />
-  ));
-  const group = (
-    <Row role="radiogroup" gap="sm" wrap={layout === "wrap" || layout === "grid"}>
-      {chips}
-    </Row>
-  );
-  return layout === "scroll" ? <ChipScroller>{group}</ChipScroller> : group;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -16,6 +16,12 @@ export type ClockTime = string;
 /** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
 export type Instant = string | number | Date;
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  fromDate: CalendarDate;
+  toDate: CalendarDate;
+}
+
 /** What the clocks of `timeZone` show at `instant`, whatever the phone's zone is. */
 export function toWallClock(instant: Instant, timeZone: string): { date: CalendarDate; time: ClockTime } {
   // Offset lookups are slow in the Intl polyfill. This takes one, where formatting a TZDate takes several.
@@ -72,7 +78,7 @@ export function listWeekDates(date: CalendarDate): CalendarDate[] {
   return Array.from({ length: 7 }, (_, index) => addCalendarDays(fromDate, index));
 }
 
-export function getWeekRange(date: CalendarDate): { fromDate: CalendarDate; toDate: CalendarDate } {
+export function getWeekRange(date: CalendarDate): DateRange {
   const fromDate = toCalendarDate(startOfISOWeek(parseISO(date)));
   return { fromDate, toDate: addCalendarDays(fromDate, 6) };
 }

@@ -1,14 +1,9 @@
 import type { JobDetail, JobSummary } from "@/lib/api/schema.generated";
-import { addCalendarDays, type CalendarDate, getToday, toTimestamp } from "@/lib/domain/dates";
+import { addCalendarDays, type DateRange, getToday, toTimestamp } from "@/lib/domain/dates";
 import { getEndMs } from "@/lib/domain/schedule";
 
 const PAST_DAY_COUNT = 1;
 const FUTURE_DAY_COUNT = 7;
-
-export interface DateRange {
-  fromDate: CalendarDate;
-  toDate: CalendarDate;
-}
 
 /** The member's own jobs around the day of the last sync, with their details. */
 export interface JobWindow extends DateRange {

@@ -1,7 +1,7 @@
 // The on-site writes that need a connection. Those that can wait for one are in jobWrites.ts.
 import { api } from "@/lib/api/client";
 import type { OnMyWayInput, PricingInput } from "@/lib/api/schema.generated";
-import { jobKeys } from "@/lib/queries/jobs";
+import { jobKeys } from "@/lib/offline/jobCache";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
 export function useSendOnMyWay(id: string) {

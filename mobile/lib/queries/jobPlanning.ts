@@ -1,6 +1,6 @@
 import { api } from "@/lib/api/client";
 import type { JobInput, JobRecurrenceInput, JobUpdateInput } from "@/lib/api/schema.generated";
-import { jobKeys } from "@/lib/queries/jobs";
+import { jobKeys } from "@/lib/offline/jobCache";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
 export function useCreateJob() {

@@ -6,14 +6,9 @@ import { api } from "@/lib/api/client";
 import { fetchAllPages } from "@/lib/api/pagination";
 import { queryClient } from "@/lib/api/queryClient";
 import type { JobDetail, JobStatus, JobSummary } from "@/lib/api/schema.generated";
+import type { DateRange } from "@/lib/domain/dates";
 import { jobKeys } from "@/lib/offline/jobCache";
-import {
-  type JobWindow,
-  containsRange,
-  type DateRange,
-  filterJobsByRange,
-  getJobWindowRange,
-} from "@/lib/offline/jobWindow";
+import { type JobWindow, containsRange, filterJobsByRange, getJobWindowRange } from "@/lib/offline/jobWindow";
 import { overlayJobDetail, overlayJobSummaries } from "@/lib/offline/overlay";
 import { useWriteQueue } from "@/lib/offline/writeQueue";
 import { useAccount, useHasPermission } from "@/lib/queries/account";
@@ -21,9 +16,7 @@ import { getJobWindowQueryOptions } from "@/lib/queries/jobWindow";
 import { useMembersQuery } from "@/lib/queries/members";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
 
-export { jobKeys };
-
-export interface JobRange extends DateRange {
+interface JobRange extends DateRange {
   assigneeId?: string;
 }
 

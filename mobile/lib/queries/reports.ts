@@ -2,14 +2,8 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { api } from "@/lib/api/client";
 import type { InvoiceAge, ReportInterval, ReportPreset } from "@/lib/api/schema.generated";
-import type { CalendarDate } from "@/lib/domain/dates";
+import type { DateRange } from "@/lib/domain/dates";
 import { usePagedQuery } from "@/lib/queries/usePagedQuery";
-
-/** Both dates are inclusive. */
-export interface DateRange {
-  fromDate: CalendarDate;
-  toDate: CalendarDate;
-}
 
 export type ReportPeriod = { preset: ReportPreset } | DateRange;
 

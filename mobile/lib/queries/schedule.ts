@@ -10,7 +10,7 @@ import type {
   JobSummary,
   SlotInput,
 } from "@/lib/api/schema.generated";
-import { jobKeys } from "@/lib/queries/jobs";
+import { jobKeys } from "@/lib/offline/jobCache";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
 export type ScheduledJob = JobSummary & { start: string; assigneeId: string };
