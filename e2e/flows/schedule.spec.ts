@@ -78,6 +78,18 @@ test("holding a job at the bottom edge scrolls to the end of the day", async ({ 
   await expect(app.findText("11 PM")).toBeInViewport();
 });
 
+/** The queries that the app starts with go on committing for a while after the first screen appears. */
+async function waitUntilStable(getCount: () => Promise<number>): Promise<number> {
+  let count = -1;
+  async function hasCountChanged() {
+    const previousCount = count;
+    count = await getCount();
+    return count !== previousCount;
+  }
+  await expect.poll(hasCountChanged, { intervals: [3000], timeout: 60_000 }).toBe(false);
+  return count;
+}
+
 test("a drag causes no React commit per frame in a week of 300 jobs", async ({ app, owner, page }) => {
   test.slow();
   const frameCount = 120;
@@ -87,7 +99,7 @@ test("a drag causes no React commit per frame in a week of 300 jobs", async ({ a
   await app.open(owner, SCHEDULE_PATH);
   await app.tap("Week", "radio");
   const { x, y } = await startDrag(app.findControl(/^Pine Motel/));
-  const initialCount = await getCommitCount();
+  const initialCount = await waitUntilStable(getCommitCount);
   expect(initialCount).toBeGreaterThan(0);
 
   await page.mouse.move(x + 150, y + 6 * HOUR_HEIGHT, { steps: frameCount });

@@ -10,6 +10,9 @@ from dev.fakes.routes import create_fake_service_router
 from dev.message_viewer import create_message_viewer
 from dev.worker_threads import run_worker_threads
 
+# Longer than any client keeps an idle connection, so none is closed just as a client reuses it.
+KEEP_ALIVE_SECONDS = 600
+
 
 def create_dev_app(settings: Settings) -> FastAPI:
     providers = create_fake_providers(settings, webhook_url=f"http://127.0.0.1:{API_PORT}/webhooks/payments")
@@ -28,4 +31,11 @@ def create_dev_app(settings: Settings) -> FastAPI:
 
 def run_dev_server(app: FastAPI) -> None:
     with run_worker_threads(app.state.session_factory):
-        uvicorn.run(app, host=API_HOST, port=API_PORT, log_level="warning", timeout_graceful_shutdown=2)
+        uvicorn.run(
+            app,
+            host=API_HOST,
+            port=API_PORT,
+            log_level="warning",
+            timeout_graceful_shutdown=2,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        )

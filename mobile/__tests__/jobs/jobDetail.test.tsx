@@ -1,11 +1,11 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { PermissionDeniedError } from "@/lib/device/permissions";
 
 import { approveEstimate, connectCardAccount, startPendingCharge } from "../../../dev/testBilling";
 import { createOwner, fillField, findControl, renderApp, tap } from "../support/app";
 import { createOwnJob } from "../support/jobs";
+import { drawSignature } from "../support/signatures";
 
 async function openJob(fields = {}, arrange = async (_owner, _job) => undefined) {
   const owner = await createOwner();
@@ -19,14 +19,6 @@ async function openJob(fields = {}, arrange = async (_owner, _job) => undefined)
 
 function openStartedJob() {
   return openJob({}, (owner, job) => owner.post(`/jobs/${job.id}/status`, { status: "in_progress" }));
-}
-
-async function drawSignature() {
-  await tap("Capture signature");
-  const pad = await screen.findByLabelText("Signature pad");
-  await fireEventAsync(pad, "layout", { nativeEvent: { layout: { width: 500, height: 250 } } });
-  const touches = [10, 20, 30, 40].map((x) => ({ x, y: 50 }));
-  await act(async () => fireGestureHandler(getByGestureTestId("signature-pad"), touches));
 }
 
 test("an unscheduled job offers Schedule, Start and Create invoice", async () => {

@@ -91,7 +91,7 @@ describe("a half-written estimate", () => {
     return day;
   }
 
-  test("is restored after a restart, and can be saved once online", async () => {
+  test("can be saved online after a restart", async () => {
     const { owner, device } = await startEstimate();
     await screen.findByText("Picked up where you left off");
     device.setOnline(true);

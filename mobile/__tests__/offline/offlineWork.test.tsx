@@ -1,5 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { useWriteQueue } from "@/lib/offline/writeQueue";
 
@@ -7,13 +6,10 @@ import { TEST_PASSWORD } from "../../../dev/testApi";
 import { fillField, findControl, renderApp, tap } from "../support/app";
 import { interceptRequests, limitStorage } from "../support/faults";
 import { startOfflineDay, waitForPrefetch, writeNotes } from "../support/offline";
+import { drawSignature } from "../support/signatures";
 
 async function captureSignature() {
-  await tap("Capture signature");
-  const pad = await screen.findByLabelText("Signature pad");
-  await fireEventAsync(pad, "layout", { nativeEvent: { layout: { width: 500, height: 250 } } });
-  const touches = [10, 20, 30, 40].map((x) => ({ x, y: 50 }));
-  await act(async () => fireGestureHandler(getByGestureTestId("signature-pad"), touches));
+  await drawSignature();
   await fillField("Signer name", "Pat Baker");
   await tap("Save");
   await screen.findByText("Pat Baker");

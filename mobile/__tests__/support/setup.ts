@@ -12,7 +12,8 @@ axios.defaults.adapter = "http";
 axios.defaults.proxy = false;
 // A long render can outlast the server's keep-alive timeout, and the next request would reuse a closed socket.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
-configure({ asyncUtilTimeout: 15_000 });
+// A route's first render transforms its modules, which takes this long on a cold cache.
+configure({ asyncUtilTimeout: 90_000 });
 
 beforeEach(async () => {
   // A real server answers at its own pace, so updates arrive outside `act` and tests wait for their result.
