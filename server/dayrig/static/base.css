@@ -27,7 +27,10 @@
 body {
   background: var(--background);
   color: var(--text);
-  font: 0.9375rem/1.45 Inter, system-ui, sans-serif;
+  font:
+    0.9375rem/1.45 Inter,
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
   print-color-adjust: exact;
   -webkit-print-color-adjust: exact;
