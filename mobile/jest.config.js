@@ -19,7 +19,7 @@ module.exports = {
   globalSetup: "<rootDir>/__tests__/support/startServer.js",
   globalTeardown: "<rootDir>/__tests__/support/stopServer.js",
   // A worker's first test also transforms most of React Native.
-  testTimeout: 300_000,
+  testTimeout: 600_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: "2GB",
 };
