@@ -21,8 +21,15 @@ export function generateEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
 }
 
+/** An address in the documentation range, so that simulated users do not share one per-IP rate limit. */
+export function generateIpAddress(): string {
+  return `2001:db8::${randomUUID().split("-").slice(1, 4).join(":")}`;
+}
+
 /** One signed-in user. Paths start at `/api/v1`, and an error status throws. */
 export class TestUser {
+  private readonly ipAddress = generateIpAddress();
+
   constructor(
     readonly serverUrl: string,
     readonly email: string,
@@ -54,7 +61,7 @@ export class TestUser {
       method,
       url: `${this.serverUrl}/api/v1${path}`,
       data,
-      headers: { Authorization: this.token && `Bearer ${this.token}` },
+      headers: { Authorization: this.token && `Bearer ${this.token}`, "X-Forwarded-For": this.ipAddress },
     });
     if (response.status >= 400) throw new Error(`${method} ${path} returned ${JSON.stringify(response.data)}`);
     return response.data;

@@ -1,8 +1,6 @@
-import { randomInt } from "node:crypto";
-
 import axios from "axios";
 
-import type { TestUser } from "./testApi";
+import { generateIpAddress, type TestUser } from "./testApi";
 
 const http = axios.create({ adapter: "http", proxy: false });
 
@@ -19,7 +17,7 @@ export async function submitBookingRequest(owner: TestUser, fields: Record<strin
   // The form is limited per visitor, so each request names its own, as a reverse proxy does.
   const headers = {
     "Content-Type": "application/x-www-form-urlencoded",
-    "X-Forwarded-For": `192.0.2.${randomInt(1, 255)}`,
+    "X-Forwarded-For": generateIpAddress(),
   };
   await http.post(url, form, { headers });
   return (await owner.get("/bookings")).items[0];
