@@ -77,3 +77,13 @@ def test_currency_change_keeps_face_value_of_drafts(admin_client):
 
     draft = admin_client.get_json(f"/estimates/{draft['id']}")
     assert (draft["currency"], draft["totalMinor"]) == ("JPY", 120)
+
+
+def test_setup_replaces_booking_slug_that_is_taken(app, monkeypatch):
+    suffixes = iter(["aaaaaa", "aaaaaa", "bbbbbb"])
+    monkeypatch.setattr("secrets.token_hex", lambda byte_count: next(suffixes))
+    create_admin_client(app)
+
+    client = create_admin_client(app)
+
+    assert client.get_json("/me")["business"]["bookingSlug"] == "example-plumbing-bbbbbb"

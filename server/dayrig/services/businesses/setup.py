@@ -19,8 +19,12 @@ from dayrig.services.messages.rules import create_default_rules, get_rule
 from dayrig.services.records import lock_record
 
 
-def generate_booking_slug(business_name: str) -> str:
-    return "-".join([*normalize_search_text(business_name)[:40].split(), secrets.token_hex(3)])
+def generate_booking_slug(session: Session, business_name: str) -> str:
+    words = normalize_search_text(business_name)[:40].split()
+    while True:
+        slug = "-".join([*words, secrets.token_hex(3)])
+        if session.scalar(select(Business.id).where(Business.booking_slug == slug)) is None:
+            return slug
 
 
 def add_member(session: Session, business: Business, user: User, role: Role) -> Member:
@@ -34,7 +38,7 @@ def add_member(session: Session, business: Business, user: User, role: Role) -> 
 
 
 def create_business(session: Session, user: User, setup: BusinessSetupInput) -> Business:
-    business = Business(trade=setup.trade, booking_slug=generate_booking_slug(setup.name))
+    business = Business(trade=setup.trade, booking_slug=generate_booking_slug(session, setup.name))
     apply_profile(business, setup)
     owner = add_member(session, business, user, Role.ADMIN)
 
