@@ -3,7 +3,7 @@ import gc
 import pytest
 import time_machine
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from dayrig.app import create_app
 from dayrig.domain.permissions import Role
@@ -74,6 +74,18 @@ def app(shared_app, settings, providers, set_clock):
 @pytest.fixture
 def session_factory(app):
     return app.state.session_factory
+
+
+@pytest.fixture
+def executed_statements(session_factory):
+    statements, engine = [], session_factory.kw["bind"]
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    event.listen(engine, "after_cursor_execute", record_statement)
+    yield statements
+    event.remove(engine, "after_cursor_execute", record_statement)
 
 
 @pytest.fixture

@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 
 from tests.factories import STROKES, create_job, encode_image
 from tests.jobs.support import WEEKLY, cancel_job, get_job, list_ids, list_jobs, list_scheduled_jobs
@@ -74,28 +73,21 @@ def add_every_detail(client, job):
     client.post_json(f"{path}/invoice")
 
 
-def count_queries(session_factory, send_request):
-    engine, statements = session_factory.kw["bind"], []
-
-    def record_statement(statement, **arguments):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    send_request()
-    event.remove(engine, "before_cursor_execute", record_statement)
-    return len(statements)
-
-
 def test_detail_list_matches_the_single_job_response(technician_client, job):
     add_every_detail(technician_client, job)
 
     assert technician_client.get_json("/job-details?fromDate=2027-03-01")["items"] == [get_job(technician_client, job)]
 
 
-def test_detail_list_has_a_constant_query_count(admin_client, session_factory, job, schedule_job):
+def test_detail_list_has_a_constant_query_count(admin_client, executed_statements, job, schedule_job):
     add_every_detail(admin_client, job)
-    expected_count = count_queries(session_factory, lambda: admin_client.get_json("/job-details"))
+    executed_statements.clear()
+    admin_client.get_json("/job-details")
+    expected_count = len(executed_statements)
     for day in (2, 3, 4):
         add_every_detail(admin_client, schedule_job(f"2027-03-0{day} 09:00", recurrence={"frequency": "weekly"}))
+    executed_statements.clear()
 
-    assert count_queries(session_factory, lambda: admin_client.get_json("/job-details")) == expected_count
+    admin_client.get_json("/job-details")
+
+    assert len(executed_statements) == expected_count

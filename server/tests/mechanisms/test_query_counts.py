@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from dayrig.domain.clock import get_utc_now
 from dayrig.domain.invoice_status import SyncFailure
@@ -41,18 +40,6 @@ def customer_id(admin_client, providers, drain_outbox):
     invoices = [create_listed_records(admin_client, index) for index in range(RECORD_COUNT)]
     drain_outbox()
     return invoices[0]["customerId"]
-
-
-@pytest.fixture
-def executed_statements(session_factory):
-    statements, engine = [], session_factory.kw["bind"]
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(engine, "after_cursor_execute", record_statement)
-    yield statements
-    event.remove(engine, "after_cursor_execute", record_statement)
 
 
 def test_no_query_count_grows_with_the_page_size(admin_client, customer_id, executed_statements):
