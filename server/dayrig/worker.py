@@ -3,15 +3,13 @@
 Celery only triggers the work. The work itself is in PostgreSQL, so losing Redis delays it and loses none.
 """
 
-from celery import Celery
 from celery.signals import setup_logging
 
+from dayrig.broker import create_celery_app
 from dayrig.runtime import create_database_engine, create_session_factory
 from dayrig.services import background
 from dayrig.services.live_updates import register_change_publisher
 from dayrig.startup import initialize_process
-
-BROKER_TIMEOUT_SECONDS = 30
 
 settings, providers = initialize_process()
 # The engine connects on first use. Only tasks may use it, so that no connection is shared across the fork.
@@ -19,17 +17,7 @@ engine = create_database_engine(settings.database_url)
 session_factory = create_session_factory(engine, settings, providers)
 register_change_publisher(session_factory)
 
-app = Celery("dayrig", broker=settings.redis_url)
-app.conf.update(
-    task_ignore_result=True,
-    broker_connection_max_retries=None,
-    # Kombu sets no timeouts, so a Redis host that stops answering would block the beat.
-    broker_transport_options={
-        "socket_timeout": BROKER_TIMEOUT_SECONDS,
-        "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
-        "socket_keepalive": True,
-    },
-)
+app = create_celery_app(settings.redis_url)
 
 
 @setup_logging.connect
