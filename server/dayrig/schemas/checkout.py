@@ -19,4 +19,7 @@ class CheckoutInput(RequestModel):
 
 class QuickSaleInput(PricingInput, CheckoutInput):
     customer_id: UUID | None = None
-    new_customer: CustomerInput | None = Field(default=None, description="Set this or `customerId`.")
+    new_customer: CustomerInput | None = Field(
+        default=None,
+        description="Set this or `customerId`. A visible customer with this `phone` and no other `email` is reused.",
+    )

@@ -79,6 +79,41 @@ def test_technician_cannot_sell_to_customer_outside_own_jobs(admin_client, techn
     assert response.status_code == 404
 
 
+def test_quick_sale_reuses_customer_with_same_phone(admin_client):
+    customer = create_customer(admin_client, phone="+12025550177")
+
+    assert post_quick_sale(admin_client).json()["customerId"] == customer["id"]
+
+
+def test_quick_sale_prefers_same_name_on_shared_phone(admin_client):
+    create_customer(admin_client, name="Lee Walker", phone="+12025550177")
+    customer = create_customer(admin_client, name="Pat Walker", phone="+12025550177")
+
+    assert post_quick_sale(admin_client).json()["customerId"] == customer["id"]
+
+
+def test_quick_sale_adds_missing_email_to_matched_customer(admin_client):
+    customer = create_customer(admin_client, phone="+12025550177", email=None)
+
+    post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"email": "pat@example.com"})
+
+    assert admin_client.get_json(f"/customers/{customer['id']}")["email"] == "pat@example.com"
+
+
+def test_quick_sale_does_not_match_customer_with_different_email(admin_client):
+    customer = create_customer(admin_client, phone="+12025550177", email="lee@example.com")
+
+    response = post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"email": "pat@example.com"})
+
+    assert response.json()["customerId"] != customer["id"]
+
+
+def test_quick_sale_does_not_match_customer_hidden_from_technician(admin_client, technician_client):
+    customer = create_customer(admin_client, phone="+12025550177")
+
+    assert post_quick_sale(technician_client).json()["customerId"] != customer["id"]
+
+
 @pytest.mark.parametrize(
     ("fields", "expected_field"),
     [({"newCustomer": None}, "customerId"), ({"lineItems": []}, "lineItems"), ({"discountMinor": 1}, "amountMinor")],

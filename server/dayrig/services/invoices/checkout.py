@@ -13,7 +13,7 @@ from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.schemas.checkout import CheckoutInput, QuickSaleInput
 from dayrig.schemas.pricing import PricingInput
-from dayrig.services.customers.editing import create_customer
+from dayrig.services.customers.matching import match_or_create_customer
 from dayrig.services.customers.queries import get_customer
 from dayrig.services.invoices.editing import create_job_draft
 from dayrig.services.invoices.lifecycle import issue_if_draft
@@ -72,7 +72,7 @@ def get_or_create_customer(session: Session, member: Member, sale: QuickSaleInpu
     if sale.customer_id and not sale.new_customer:
         return get_customer(session, member, sale.customer_id)
     if sale.new_customer and not sale.customer_id:
-        return create_customer(session, member, sale.new_customer)
+        return match_or_create_customer(session, member, sale.new_customer)
     raise OneCustomerRequiredError()
 
 
