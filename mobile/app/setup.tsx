@@ -12,7 +12,7 @@ export default function SetupRoute() {
   if (account?.business) return <Redirect href="/" />;
   return (
     <QueryScreen isRoot title={t("business.setupTitle")} query={optionsQuery}>
-      {(options) => <SetupScreen options={options} />}
+      {(options) => <SetupScreen options={options} formerBusinessName={account?.formerBusinessName} />}
     </QueryScreen>
   );
 }

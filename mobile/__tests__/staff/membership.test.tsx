@@ -97,6 +97,16 @@ test("a removed member leaves the staff list", async () => {
   expect(await screen.findByText("Team · 1")).toBeOnTheScreen();
 });
 
+test("a removed member who signs in is told why they see Business setup", async () => {
+  const owner = await createOwner();
+  const technician = await owner.addStaff("technician");
+  await owner.request("DELETE", `/members/${await technician.getMemberId()}`);
+
+  await renderApp({ user: await TestUser.signIn(SERVER_URL, technician.email, TEST_PASSWORD) });
+
+  expect(await screen.findByText(/no longer on the Example Plumbing team/)).toBeOnTheScreen();
+});
+
 test("the changed password signs in", async () => {
   const owner = await createOwner();
   await renderApp({ user: owner, path: "/account" });

@@ -43,7 +43,12 @@ function buildDefaultValues({ countries, enRouteTemplate }: SetupOptions): Busin
   };
 }
 
-export function SetupScreen({ options }: { options: SetupOptions }) {
+interface SetupScreenProps {
+  options: SetupOptions;
+  formerBusinessName?: string | null;
+}
+
+export function SetupScreen({ options, formerBusinessName }: SetupScreenProps) {
   const form = useForm({ resolver: zodResolver(businessSchema), defaultValues: buildDefaultValues(options) });
   const [starterSelection, setStarterSelection] = useState<StarterSelection | null>(null);
   const currencyCode = useWatch({ control: form.control, name: "currency" });
@@ -69,6 +74,7 @@ export function SetupScreen({ options }: { options: SetupOptions }) {
       submitLabel={t("business.finishSetup")}
       onSubmit={submitSetup}
     >
+      {formerBusinessName && <Banner tone="warning" message={t("auth.removed", { business: formerBusinessName })} />}
       <Banner
         tone="info"
         icon="people-outline"

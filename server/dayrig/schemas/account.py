@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from dayrig.domain.permissions import Permission, Role
 from dayrig.schemas.base import RequestModel, ResponseModel
 from dayrig.schemas.business import BusinessDetail
@@ -66,5 +68,6 @@ class Account(ResponseModel):
     user: UserDetail
     member: MemberSummary | None
     business: BusinessDetail | None
+    former_business_name: str | None = Field(description="The business that last removed a user who now has none.")
     permissions: list[Permission]
     capabilities: Capabilities
