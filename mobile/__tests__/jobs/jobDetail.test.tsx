@@ -2,7 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { PermissionDeniedError } from "@/lib/device/permissions";
 
-import { approveEstimate, connectCardAccount, startPendingCharge } from "../../../dev/testBilling";
+import { approveEstimate, connectCardAccount, createCompletedJob, startPendingCharge } from "../../../dev/testBilling";
+import { SCHEDULE_PATH, toStart } from "../../../dev/testSchedule";
 import { createOwner, fillField, findControl, renderApp, tap } from "../support/app";
 import { createOwnJob } from "../support/jobs";
 import { drawSignature } from "../support/signatures";
@@ -34,6 +35,28 @@ test("Start and then Complete finish a scheduled job", async () => {
   await tap("Complete");
 
   await expectSavedJob({ status: "completed" });
+});
+
+describe("a job completed before its booked day", () => {
+  async function openAfterEarlyCompletion(getPath) {
+    const owner = await createOwner();
+    const job = await createCompletedJob(owner, { assigneeId: await owner.getMemberId(), start: toStart("09:00") });
+    await renderApp({ user: owner, path: getPath(job) });
+  }
+
+  test("shows when it was completed", async () => {
+    await openAfterEarlyCompletion((job) => `/jobs/${job.id}`);
+
+    expect(await screen.findByText(/^Completed: Today, /)).toBeOnTheScreen();
+  });
+
+  test("shows its completion date on the booked day", async () => {
+    await openAfterEarlyCompletion(() => SCHEDULE_PATH);
+
+    await tap("List", "radio");
+
+    expect(await screen.findByText(/^Done \w+ \d+$/)).toBeOnTheScreen();
+  });
 });
 
 test("the chosen arrival time is in the text", async () => {

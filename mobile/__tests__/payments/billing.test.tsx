@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildLine, generateEmail } from "../../../dev/testApi";
 import { approveEstimate, createCompletedJob, REJECTED_EMAIL } from "../../../dev/testBilling";
-import { createOwner, fillField, renderApp, tap } from "../support/app";
+import { createOwner, fillField, findControl, renderApp, tap } from "../support/app";
 import { dropNextResponse } from "../support/responses";
 
 describe("unbilled work", () => {
@@ -35,7 +35,7 @@ describe("unbilled work", () => {
     await openReview([{ name: "Elm School" }]);
     await tap(/Elm School/);
 
-    await tap("No charge");
+    await tap("Mark no charge");
 
     expect(await screen.findByText("All billed")).toBeOnTheScreen();
   });
@@ -169,7 +169,16 @@ test("a draft invoice for a customer without contact details can be marked as se
   await tap("More actions");
   await tap(/^Mark as sent/, "menuitem");
 
-  expect(await screen.findByText("Sent")).toBeOnTheScreen();
+  expect(await screen.findByText("Unpaid")).toBeOnTheScreen();
+});
+
+test("an issued invoice that was never delivered does not read Sent", async () => {
+  const owner = await createOwner();
+  await owner.post(`/invoices/${(await owner.createInvoice()).id}/issue`);
+
+  await renderApp({ user: owner, path: "/billing" });
+
+  expect(await findControl(/Maple Street Bakery/)).toHaveTextContent(/Unpaid$/);
 });
 
 test("an estimate replaced by an approved revision shows no deposit", async () => {

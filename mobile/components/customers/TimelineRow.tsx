@@ -41,7 +41,7 @@ function presentEntry({ kind, targetId, number, title, status }: TimelineEntry):
       return {
         icon: "construct-outline",
         title,
-        badge: <JobBadge status={status as JobStatus} />,
+        badge: <JobBadge job={{ status: status as JobStatus }} />,
         path: `/jobs/${targetId}`,
       };
     case "invoice":

@@ -16,9 +16,9 @@ import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 
 export function JobOverview({ job }: { job: JobDetail }) {
-  const { formatDate } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const times = useJobTimes(job);
-  const { customer, address, assignee, recurrence, preferredDate, status } = job;
+  const { customer, address, assignee, recurrence, preferredDate, status, completedAt } = job;
   const { phone } = customer;
   const canTextArrival = phone !== null && (status === "scheduled" || status === "en_route");
 
@@ -44,6 +44,7 @@ export function JobOverview({ job }: { job: JobDetail }) {
         }
         onPress={() => router.push(`/customers/${customer.id}`)}
       >
+        {completedAt && <Text variant="secondary">{t("jobs.completedAt", { time: formatDateTime(completedAt) })}</Text>}
         <Text variant="secondary">
           {joinDetails(
             assignee ? t("jobs.assignedTo", { name: assignee.name }) : t("jobs.unassigned"),

@@ -15,7 +15,7 @@ export function JobRow({ job }: { job: JobSummary }) {
       subtitle={joinDetails(job.title, job.start && formatDateTime(job.start))}
       trailing={
         <>
-          <JobBadge status={job.status} />
+          <JobBadge job={job} />
           {job.recurrence?.status === "active" && <Icon name="repeat" size={16} color="secondaryText" />}
         </>
       }

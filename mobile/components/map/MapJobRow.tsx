@@ -46,7 +46,7 @@ export function MapJobRow({ job, position }: { job: Stop | JobSummary; position:
       onPress={() => router.push(`/jobs/${job.id}`)}
     >
       <Row gap="sm" wrap style={styles.status}>
-        <JobBadge status={job.status} />
+        <JobBadge job={job} />
         <Text variant="label">{joinDetails(job.start && formatTime(job.start), distance)}</Text>
       </Row>
     </ActionRow>

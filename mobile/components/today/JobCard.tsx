@@ -29,7 +29,7 @@ export function JobCard({ job }: { job: JobSummary }) {
         <Column fill>
           <Row justify="space-between" gap="xs" wrap>
             <Text variant="rowTitle">{job.customer.name}</Text>
-            <JobBadge status={job.status} />
+            <JobBadge job={job} />
           </Row>
           <Text variant="secondary">{job.title}</Text>
           <Text variant="secondary">{job.address?.line ?? t("jobs.noAddress")}</Text>

@@ -31,7 +31,7 @@ export function NextJobPanel({ job }: { job: JobSummary }) {
       : joinDetails(t("today.nextJob"), job.start && formatCountdown(job.start, now));
 
   return (
-    <SummaryPanel label={label} badge={<JobBadge status={job.status} />}>
+    <SummaryPanel label={label} badge={<JobBadge job={job} />}>
       <Touchable onPress={() => router.push(`/jobs/${job.id}`)} style={styles.details}>
         <Column fill>
           <Text variant="title" color="onPanel">

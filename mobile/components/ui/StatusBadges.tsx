@@ -1,6 +1,8 @@
 import { Badge } from "@/components/ui/Badge";
 import type { EstimateStatus, InvoiceStatus, JobStatus, PaymentStatus } from "@/lib/api/schema.generated";
+import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
+import type { JobStatusFields } from "@/lib/i18n/formatters";
 import type { Tone } from "@/lib/theme/colors";
 
 export const STATUS_TONES: Record<EstimateStatus | InvoiceStatus | JobStatus | PaymentStatus, Tone> = {
@@ -34,8 +36,9 @@ export function InvoiceBadge({ status, overdueDays = 0 }: { status: InvoiceStatu
   return <Badge label={t(`statuses.invoice.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-export function JobBadge({ status }: { status: JobStatus }) {
-  return <Badge label={t(`statuses.job.${status}`)} tone={STATUS_TONES[status]} />;
+export function JobBadge({ job }: { job: JobStatusFields }) {
+  const { formatJobStatus } = useFormatters();
+  return <Badge label={formatJobStatus(job)} tone={STATUS_TONES[job.status]} />;
 }
 
 export function PaymentBadge({ status }: { status: PaymentStatus }) {

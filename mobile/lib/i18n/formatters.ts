@@ -10,6 +10,7 @@ import {
   type Instant,
   toWallClock,
 } from "@/lib/domain/dates";
+import type { JobStatus } from "@/lib/domain/jobStatus";
 import { createMoneyFormatter, type Currency } from "@/lib/domain/money";
 import { t } from "@/lib/i18n";
 import { getPhoneLocale } from "@/lib/i18n/locale";
@@ -17,6 +18,12 @@ import { getPhoneLocale } from "@/lib/i18n/locale";
 interface Region extends Currency {
   country: string;
   timeZone: string;
+}
+
+export interface JobStatusFields {
+  status: JobStatus;
+  start?: string | null;
+  completedAt?: string | null;
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
@@ -56,12 +63,20 @@ export function createFormatters(region: Region) {
     return formatClockTime(toWallClock(instant, timeZone).time);
   }
 
+  /** The name of `status`, or "Done Jan 26" for a job that was completed on another day than that of its `start`. */
+  function formatJobStatus({ status, start, completedAt }: JobStatusFields): string {
+    return start && completedAt && toBusinessDate(start) !== toBusinessDate(completedAt)
+      ? t("statuses.completedOn", { date: formatDate(toBusinessDate(completedAt)) })
+      : t(`statuses.job.${status}`);
+  }
+
   return {
     toBusinessDate,
     formatDate,
     formatDay,
     formatClockTime,
     formatTime,
+    formatJobStatus,
     formatMoney: createMoneyFormatter(locale.languageTag, region),
     formatLongDate: (date: CalendarDate) => format(parseISO(date), isMonthFirst ? "EEEE, MMMM d" : "EEEE d MMMM"),
     formatDateTime: (instant: Instant) => `${formatDay(toBusinessDate(instant))}, ${formatTime(instant)}`,

@@ -45,12 +45,13 @@ export function overlayJobDetail(job: JobDetail, pendingWrites: QueuedWrite[]): 
   return pendingWrites.filter((write) => write.job.id === job.id).reduce(applyWrite, job);
 }
 
-/** Of the fields that can be written offline, a summary has only the status. */
+/** Of the fields that can be written offline, a summary has only the status and its `completedAt`. */
 export function overlayJobSummaries(jobs: JobSummary[], pendingWrites: QueuedWrite[]): JobSummary[] {
   return jobs.map((serverJob) =>
-    pendingWrites.reduce((job, { job: { id }, change }) => {
+    pendingWrites.reduce((job, { job: { id }, change, occurredAt }) => {
       const changesStatus = id === job.id && change.kind === "status" && canApplyStatus(job, change.status);
-      return changesStatus ? { ...job, status: change.status } : job;
+      if (!changesStatus) return job;
+      return { ...job, status: change.status, completedAt: change.status === "completed" ? occurredAt : null };
     }, serverJob),
   );
 }

@@ -92,6 +92,7 @@ class JobSummary(ResponseModel):
     status: JobStatus
     start: datetime | None
     duration_min: int
+    completed_at: datetime | None
     assignee_id: UUID | None
     customer_id: UUID
     customer: CustomerContact
@@ -132,7 +133,6 @@ class JobDetail(JobSummary, PricedRecordDetail):
     assignee: MemberSummary | None
     invoice: JobInvoice | None = Field(description="Null when there is none, or the member may not see it.")
     started_at: datetime | None
-    completed_at: datetime | None
     no_charge: bool
     note_conflicts: list[NoteConflictDetail]
     photos: list[PhotoDetail]

@@ -63,3 +63,11 @@ def test_cancelled_job_cannot_start(admin_client, technician_client, job):
     response = technician_client.post(f"/jobs/{job['id']}/status", json={"status": "in_progress"})
 
     assert get_error(response) == (409, "invalid_job_transition")
+
+
+def test_timeline_dates_a_job_by_its_completion(admin_client, schedule_job):
+    job = complete_job(admin_client, schedule_job("2027-03-05 09:00"))
+
+    [entry] = admin_client.get_json(f"/customers/{job['customerId']}/timeline")["items"]
+
+    assert entry["occurredAt"] == job["completedAt"]

@@ -41,11 +41,12 @@ function StackedName({ name, lineCount }: { name: string; lineCount: number }) {
 
 export function JobBlock({ segment, height, detail }: JobBlockProps) {
   const colors = useColors();
+  const formatters = useFormatters();
   const { job, isContinuation } = segment;
   const tone = STATUS_TONES[job.status];
-  const times = formatJobTimes(segment, useFormatters());
+  const times = formatJobTimes(segment, formatters);
   const timeRange = t("schedule.timeRange", times);
-  const statusText = t(`statuses.job.${job.status}`);
+  const statusText = formatters.formatJobStatus(job);
   const isNarrow = detail === "none";
   const lineCount = Math.floor((height - spacing.md) / LINE_HEIGHT);
   const nameLineCount = detail === "all" ? 1 : clamp(lineCount - 1, 1, MAX_NAME_LINES);

@@ -41,7 +41,7 @@ export function DayJobRow({ job, previousStart, onLongPress }: DayJobRowProps) {
         {previousStart ? (
           <Badge label={t("schedule.reorder.previousTime", { time: formatTime(previousStart) })} tone="accent" />
         ) : (
-          <JobBadge status={job.status} />
+          <JobBadge job={job} />
         )}
       </Row>
     </ListRow>

@@ -34,7 +34,7 @@ JOB_COLUMNS = (
     literal("job"),
     Job.id,
     Job.id,
-    func.coalesce(Job.start, Job.created_at),
+    func.coalesce(Job.completed_at, Job.start, Job.created_at),
     cast(null(), Integer),
     Job.title,
     Job.status,
