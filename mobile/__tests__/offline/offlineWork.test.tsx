@@ -75,6 +75,42 @@ test("a photo added offline survives a restart and is uploaded", async () => {
   await expectServerJob({ photos: [expect.anything()] });
 });
 
+describe("deleting a queued photo in the viewer", () => {
+  async function requestPhotoDeletion() {
+    const day = await startOfflineDay();
+    await tap("Add photo");
+    await tap("Choose from gallery", "menuitem");
+    await tap(/Photo 1 of 1/);
+    await tap("More actions");
+    await tap("Delete photo", "menuitem");
+    await screen.findByText("Delete this photo?");
+    return day;
+  }
+
+  test("removes it from the queue while offline", async () => {
+    await requestPhotoDeletion();
+
+    await tap("Delete");
+
+    await screen.findByText("Photo deleted");
+    expect(useWriteQueue.getState().pendingWrites).toEqual([]);
+  });
+
+  test("removes it from the server if its upload was in flight", async () => {
+    const { device, expectServerJob } = await requestPhotoDeletion();
+    let releaseResponses;
+    const release = new Promise((resolve) => (releaseResponses = resolve));
+    interceptRequests((_request, forward) => forward().finally(() => release));
+    device.setOnline(true);
+    await expectServerJob({ photos: [expect.anything()] });
+
+    await tap("Delete");
+    releaseResponses();
+
+    await expectServerJob({ photos: [] });
+  });
+});
+
 test("a refetch never hides a pending change", async () => {
   const { owner, job, device } = await startOfflineDay();
   await writeNotes("Valve replaced");

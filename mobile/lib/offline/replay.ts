@@ -7,13 +7,14 @@ import { replaceCachedJob } from "@/lib/offline/jobCache";
 import { flushPersistedCache } from "@/lib/offline/persistedCache";
 import type { QueuedWrite } from "@/lib/offline/queuedWrite";
 import { sendWrite } from "@/lib/offline/sendWrite";
-import { removeWrite, setRefusal, useWriteQueue } from "@/lib/offline/writeQueue";
+import { listWrites, removeWrite, setRefusal, useWriteQueue } from "@/lib/offline/writeQueue";
 
 interface Replayer {
   /** Aborts when the member's session ends, so that no write goes out under another member's token. */
   signal: AbortSignal;
   isRunning: boolean;
   lastRun?: Promise<void>;
+  lastAttempt?: { writeId: string; result: Promise<void> };
   failureCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
 }
@@ -42,6 +43,13 @@ async function deliverWrite(write: QueuedWrite, signal: AbortSignal): Promise<Qu
   }
 }
 
+async function attemptWrite(write: QueuedWrite, signal: AbortSignal): Promise<void> {
+  const refusal = await deliverWrite(write, signal);
+  if (signal.aborted) return;
+  await (refusal ? setRefusal(write, refusal) : removeWrite(write));
+  void invalidateAllQueries();
+}
+
 async function drainQueue(replayer: Replayer): Promise<void> {
   const { signal } = replayer;
   clearTimeout(replayer.retryTimer);
@@ -50,11 +58,9 @@ async function drainQueue(replayer: Replayer): Promise<void> {
     while (!signal.aborted && onlineManager.isOnline()) {
       const [write] = useWriteQueue.getState().pendingWrites;
       if (!write) return;
-      const refusal = await deliverWrite(write, signal);
-      if (signal.aborted) return;
-      await (refusal ? setRefusal(write, refusal) : removeWrite(write));
+      replayer.lastAttempt = { writeId: write.id, result: attemptWrite(write, signal) };
+      await replayer.lastAttempt.result;
       replayer.failureCount = 0;
-      void invalidateAllQueries();
     }
   } catch {
     if (!signal.aborted) replayer.retryTimer = setTimeout(replayWrites, getBackoffDelayMs(replayer.failureCount++));
@@ -68,6 +74,14 @@ export async function replayWrites(): Promise<void> {
   const replayer = currentReplayer;
   if (replayer && !replayer.isRunning) replayer.lastRun = drainQueue(replayer);
   await replayer?.lastRun;
+}
+
+/** Removes the write if it is still queued. A request in flight cannot be recalled, so its result is awaited first. */
+export async function cancelWrite(writeId: string): Promise<void> {
+  const attempt = currentReplayer?.lastAttempt;
+  if (attempt?.writeId === writeId) await attempt.result.catch(() => undefined);
+  const write = listWrites().find(({ id }) => id === writeId);
+  if (write) await removeWrite(write);
 }
 
 /** Replays now, on reconnection and on foreground, until `signal` aborts. */

@@ -26,7 +26,7 @@ function getOpenQueue(): OpenQueue {
   return openQueue;
 }
 
-function listWrites(): QueuedWrite[] {
+export function listWrites(): QueuedWrite[] {
   const { pendingWrites, refusedWrites } = useWriteQueue.getState();
   return [...pendingWrites, ...refusedWrites];
 }

@@ -1,7 +1,9 @@
 // The on-site writes that need a connection. Those that can wait for one are in jobWrites.ts.
 import { api } from "@/lib/api/client";
-import type { OnMyWayInput, PricingInput } from "@/lib/api/schema.generated";
+import { queryClient } from "@/lib/api/queryClient";
+import type { JobDetail, OnMyWayInput, PhotoDetail, PricingInput } from "@/lib/api/schema.generated";
 import { jobKeys } from "@/lib/offline/jobCache";
+import { cancelWrite } from "@/lib/offline/replay";
 import { useApiWrite } from "@/lib/queries/useApiWrite";
 
 export function useSendOnMyWay(id: string) {
@@ -18,9 +20,18 @@ export function useSaveJobPricing(id: string) {
   );
 }
 
-export function useDeletePhoto() {
-  return useApiWrite(
+/** Only a photo that has reached the server needs a connection. */
+export function useDeletePhoto(jobId: string) {
+  const deleteUploadedPhoto = useApiWrite(
     (id: string, idempotencyKey) => api.delete("/photos/{id}", { id, idempotencyKey }),
     jobKeys.detail,
   );
+
+  return async function deletePhoto({ id, clientId }: PhotoDetail): Promise<void> {
+    if (clientId) await cancelWrite(clientId);
+    // A queued photo has its `clientId` as `id`, and may have been uploaded since it was rendered.
+    const serverPhotos = queryClient.getQueryData<JobDetail>(jobKeys.detail({ id: jobId }))?.photos;
+    const serverId = id === clientId ? serverPhotos?.find((photo) => photo.clientId === clientId)?.id : id;
+    if (serverId) await deleteUploadedPhoto(serverId);
+  };
 }

@@ -7,7 +7,7 @@ import { NotFoundState } from "@/components/ui/ErrorStates";
 import { type MenuItem, OverflowMenu } from "@/components/ui/Menu";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
-import type { PhotoDetail } from "@/lib/api/schema.generated";
+import type { JobDetail, PhotoDetail } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
@@ -18,24 +18,25 @@ import { showToast } from "@/lib/store/toast";
 import { spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
-export function PhotoViewerScreen({ photos, initialIndex }: { photos: PhotoDetail[]; initialIndex: number }) {
+export function PhotoViewerScreen({ job, initialIndex }: { job: JobDetail; initialIndex: number }) {
+  const { photos } = job;
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
-  const deletePhoto = useDeletePhoto();
+  const deletePhoto = useDeletePhoto(job.id);
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const index = Math.min(scrolledIndex, photos.length - 1);
   const photo = photos[index];
   const isPending = useIsPendingAttachment(photo?.clientId ?? null);
 
-  async function confirmAndDelete(photoId: string) {
+  async function confirmAndDelete(shownPhoto: PhotoDetail) {
     const isConfirmed = await requestConfirmation({
       title: t("jobs.photos.deleteTitle"),
-      message: t("jobs.photos.deleteMessage"),
+      message: t(isPending ? "jobs.photos.deleteUnsentMessage" : "jobs.photos.deleteMessage"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deletePhoto(photoId);
+    await deletePhoto(shownPhoto);
     showToast(t("jobs.photos.deleted"));
     if (photos.length === 1) navigateBack();
   }
@@ -52,11 +53,11 @@ export function PhotoViewerScreen({ photos, initialIndex }: { photos: PhotoDetai
     label: t("jobs.photos.delete"),
     icon: "trash-outline",
     isDestructive: true,
-    needsConnection: true,
-    onPress: () => confirmAndDelete(photo.id),
+    needsConnection: !isPending,
+    onPress: () => confirmAndDelete(photo),
   };
   return (
-    <Screen title={title} actions={<OverflowMenu title={title} items={[!isPending && deleteItem]} />}>
+    <Screen title={title} actions={<OverflowMenu title={title} items={[deleteItem]} />}>
       <PhotoPager photos={photos} index={index} onIndexChange={setScrolledIndex} />
       <SafeAreaView edges={["bottom"]} style={styles.caption}>
         <Text variant="secondary" color="onPanelSecondary" align="center">

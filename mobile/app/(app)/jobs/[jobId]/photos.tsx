@@ -8,7 +8,7 @@ export default function JobPhotosRoute() {
   const { index = "0" } = useLocalSearchParams<{ index?: string }>();
   return (
     <JobLoader title={t("jobs.photos.title")}>
-      {({ photos }) => <PhotoViewerScreen photos={photos} initialIndex={Number(index)} />}
+      {(job) => <PhotoViewerScreen job={job} initialIndex={Number(index)} />}
     </JobLoader>
   );
 }
