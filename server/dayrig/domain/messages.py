@@ -1,4 +1,7 @@
+from datetime import datetime
 from enum import StrEnum, auto
+
+from dayrig.domain.clock import get_utc_now
 
 
 class Channel(StrEnum):
@@ -57,3 +60,11 @@ class TargetType(StrEnum):
     BOOKING = auto()
     # The recipient's own schedule. `target_id` is their member id.
     SCHEDULE = auto()
+
+
+def has_message_expired(expires_at: datetime | None) -> bool:
+    return expires_at is not None and expires_at <= get_utc_now()
+
+
+def can_resend_message(failure: MessageFailure | None, expires_at: datetime | None) -> bool:
+    return failure in (MessageFailure.REJECTED, MessageFailure.UNREACHABLE) and not has_message_expired(expires_at)

@@ -1,6 +1,5 @@
 from datetime import date, datetime
 from typing import TYPE_CHECKING
-from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -80,11 +79,6 @@ class Invoice(PricedRecord):
     @property
     def overdue_days(self) -> int:
         return count_overdue_days(self.status, self.due_date, self.business.today)
-
-    @property
-    def job_id(self) -> UUID | None:
-        """The invoiced job, when there is exactly one."""
-        return self.jobs[0].id if len(self.jobs) == 1 else None
 
     @property
     def public_path(self) -> str:

@@ -5,7 +5,6 @@ from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from dayrig.domain.clock import get_utc_now
 from dayrig.domain.message_templates import RULE_DEFINITIONS, EventDefinition
 from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus, NotificationKind, TargetType
 from dayrig.models.base import BusinessRecord, build_scoped_foreign_key
@@ -92,14 +91,6 @@ class MessageLog(BusinessRecord):
     rule_execution: Mapped[RuleExecution | None] = relationship(
         primaryjoin="foreign(MessageLog.rule_execution_id) == RuleExecution.id"
     )
-
-    @property
-    def is_expired(self) -> bool:
-        return self.expires_at is not None and self.expires_at <= get_utc_now()
-
-    @property
-    def can_resend(self) -> bool:
-        return self.failure in (MessageFailure.REJECTED, MessageFailure.UNREACHABLE) and not self.is_expired
 
 
 class Notification(BusinessRecord):

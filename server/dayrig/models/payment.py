@@ -12,6 +12,8 @@ from dayrig.models.base import BusinessRecord, MinorUnits, build_scoped_foreign_
 if TYPE_CHECKING:
     from dayrig.models.invoice import Invoice
 
+RECEIPT_PATH_PREFIX = "/r/"
+
 
 class Payment(BusinessRecord):
     """Confirmed money, received at `created_at`. A refund is the only change that a payment takes."""
@@ -47,4 +49,4 @@ class Payment(BusinessRecord):
 
     @property
     def public_path(self) -> str:
-        return f"/r/{self.public_token}"
+        return RECEIPT_PATH_PREFIX + self.public_token

@@ -1,14 +1,14 @@
 import hashlib
 from collections.abc import Callable, Coroutine
+from functools import partial
 from typing import Annotated, Any
 
 from fastapi import Header, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 
-from dayrig.models.idempotency_record import IdempotencyRecord
 from dayrig.routes.dependencies import CurrentMember, DatabaseSession
-from dayrig.services.idempotency import claim_idempotency_key
+from dayrig.services.idempotency import claim_idempotency_key, save_response
 
 
 class DuplicateRequestError(Exception):
@@ -45,17 +45,19 @@ async def deduplicate_request(
         return
     request_hash = await hash_request(request)
     record = await run_in_threadpool(claim_idempotency_key, session, member, idempotency_key, request_hash)
-    if record.status_code is not None:
+    if record and record.status_code is not None:
         raise DuplicateRequestError(Response(record.response_body, record.status_code, media_type="application/json"))
-    request.state.idempotency_record = record
+    request.state.save_response = partial(save_response, session, member.id, idempotency_key)
+
+
+def has_claimed_key(request: Request) -> bool:
+    return hasattr(request.state, "save_response")
 
 
 def store_response(request: Request, response: Response) -> None:
     """Make `response` the answer to retries of `request`, if it has an `Idempotency-Key`."""
-    record: IdempotencyRecord | None = getattr(request.state, "idempotency_record", None)
-    if record is not None:
-        record.status_code = response.status_code
-        record.response_body = bytes(response.body)
+    if has_claimed_key(request):
+        request.state.save_response(response.status_code, bytes(response.body))
 
 
 class IdempotentRoute(APIRoute):
@@ -69,7 +71,8 @@ class IdempotentRoute(APIRoute):
                 response = await handle_request(request)
             except DuplicateRequestError as duplicate:
                 return duplicate.response
-            store_response(request, response)
+            if has_claimed_key(request):
+                await run_in_threadpool(store_response, request, response)
             return response
 
         return handle_request_once

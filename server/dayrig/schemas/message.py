@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
-from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus
+from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus, can_resend_message
 from dayrig.schemas.base import PageQuery, RequestModel, ResponseModel
 
 
@@ -30,7 +30,11 @@ class MessageDetail(ResponseModel):
     status: MessageStatus
     failure: MessageFailure | None
     payment_id: UUID | None
-    can_resend: bool
+    expires_at: datetime | None = Field(exclude=True)
+
+    @computed_field
+    def can_resend(self) -> bool:
+        return can_resend_message(self.failure, self.expires_at)
 
 
 class MessageLogEntry(MessageDetail):

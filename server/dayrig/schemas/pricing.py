@@ -2,9 +2,10 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from dayrig.domain.limits import MAX_LINE_ITEMS
+from dayrig.domain.totals import calculate_line_total
 from dayrig.schemas.base import RequestModel, ResponseModel
 from dayrig.schemas.customer import AddressDetail, CustomerContact
 from dayrig.schemas.fields import AmountMinor, LongText, Percentage, Quantity, RequiredLongText
@@ -40,7 +41,10 @@ class LineItemDetail(ResponseModel):
     optional: bool
     selected: bool
     service_date: date | None
-    total_minor: int
+
+    @computed_field
+    def total_minor(self) -> int:
+        return calculate_line_total(self.qty, self.unit_price_minor)
 
 
 class PricedRecordDetail(ResponseModel):

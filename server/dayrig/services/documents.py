@@ -2,7 +2,7 @@
 
 from typing import TypeVar
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import Select, bindparam, select, update
 from sqlalchemy.orm import Session, contains_eager
 
 from dayrig.domain.errors.customers import CustomerDeletedError
@@ -17,16 +17,19 @@ from dayrig.runtime import build_public_url
 Document = Estimate | Invoice
 DocumentT = TypeVar("DocumentT", Estimate, Invoice)
 
+NEXT_NUMBER_STATEMENT = (
+    update(DocumentCounter)
+    .filter_by(business_id=bindparam("counter_business_id"), document_type=bindparam("counter_type"))
+    .values(next_number=DocumentCounter.next_number + 1)
+    .returning(DocumentCounter.next_number - 1)
+)
+
 
 def insert_document(session: Session, document: DocumentT) -> DocumentT:
     """Save `document` under the next number. The counter row stays locked until commit, so numbers have no gaps."""
     document_type = DocumentType.ESTIMATE if isinstance(document, Estimate) else DocumentType.INVOICE
-    document.number = session.scalars(
-        update(DocumentCounter)
-        .where(DocumentCounter.business_id == document.business.id, DocumentCounter.document_type == document_type)
-        .values(next_number=DocumentCounter.next_number + 1)
-        .returning(DocumentCounter.next_number - 1)
-    ).one()
+    parameters = {"counter_business_id": document.business.id, "counter_type": document_type}
+    document.number = session.connection().execute(NEXT_NUMBER_STATEMENT, parameters).scalar_one()
     session.add(document)
     session.flush()
     return document

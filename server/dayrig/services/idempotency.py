@@ -1,6 +1,7 @@
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -20,19 +21,24 @@ CLAIM_STATEMENT = (
         set_={name: NEW_RECORD[name] for name in ("request_hash", "expires_at", "status_code")},
         where=IdempotencyRecord.expires_at <= NEW_RECORD.created_at,
     )
-    .returning(IdempotencyRecord)
+    .returning(IdempotencyRecord.id)
 )
+SAVE_STATEMENT = update(IdempotencyRecord).filter_by(member_id=bindparam("claimant_id"), key=bindparam("claimed_key"))
 
 
-def claim_idempotency_key(session: Session, member: Member, key: str, request_hash: str) -> IdempotencyRecord:
-    """Return the record of `key`. It has a `status_code` if an earlier request has already been answered."""
+def claim_idempotency_key(session: Session, member: Member, key: str, request_hash: str) -> IdempotencyRecord | None:
+    """Claim `key` for this request, or return the record of the earlier request that has it."""
     values = {"business_id": member.business_id, "member_id": member.id, "key": key, "request_hash": request_hash}
     # The unique index makes a concurrent duplicate wait here until the first request commits or rolls back.
-    new_record = session.scalar(CLAIM_STATEMENT, values | {"expires_at": get_utc_now() + KEY_LIFETIME})
-    if new_record is not None:
-        return new_record
+    if session.connection().scalar(CLAIM_STATEMENT, values | {"expires_at": get_utc_now() + KEY_LIFETIME}):
+        return None
 
     record = session.scalars(select(IdempotencyRecord).filter_by(member_id=member.id, key=key)).one()
     if record.request_hash != request_hash:
         raise IdempotencyKeyReusedError()
     return record
+
+
+def save_response(session: Session, member_id: UUID, key: str, status_code: int, body: bytes) -> None:
+    parameters = {"claimant_id": member_id, "claimed_key": key, "status_code": status_code, "response_body": body}
+    session.connection().execute(SAVE_STATEMENT, parameters)

@@ -14,7 +14,7 @@ from dayrig.runtime import SessionFactory
 CHANGES_CHANNEL = "table_changes"
 REVOCATIONS_CHANNEL = "session_revocations"
 ALL_TABLES = "*"
-BOOKKEEPING_TABLES = {"idempotency_records", "rule_executions"}
+BOOKKEEPING_TABLES = {"rule_executions"}
 NOTIFY_STATEMENT = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
 
 
@@ -38,7 +38,7 @@ def publish_changes(session: Session) -> None:
     session.flush()
     for business_id, tables in session.info.pop("changed_tables", {}).items():
         payload = json.dumps({"business_id": str(business_id), "tables": sorted(tables)})
-        session.execute(NOTIFY_STATEMENT, {"channel": CHANGES_CHANNEL, "payload": payload})
+        session.connection().execute(NOTIFY_STATEMENT, {"channel": CHANGES_CHANNEL, "payload": payload})
 
 
 def register_change_publisher(session_factory: SessionFactory) -> None:

@@ -10,34 +10,35 @@ from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.payment import Payment
 from dayrig.models.signature import Signature
+from dayrig.services.member_queries import Viewer
 
 
-def can_view_all_work(member: Member) -> bool:
+def can_view_all_work(member: Viewer) -> bool:
     return has_permission(member.role, Permission.VIEW_ALL_WORK)
 
 
-def select_active_members(member: Member) -> Select[Member]:
+def select_active_members(member: Viewer) -> Select[Member]:
     return select(Member).where(Member.business_id == member.business_id, Member.active)
 
 
-def select_visible_jobs(member: Member) -> Select[Job]:
+def select_visible_jobs(member: Viewer) -> Select[Job]:
     statement = select(Job).where(Job.business_id == member.business_id)
     return statement if can_view_all_work(member) else statement.where(Job.assignee_id == member.id)
 
 
-def select_customers(member: Member) -> Select[Customer]:
+def select_customers(member: Viewer) -> Select[Customer]:
     """Select all the business's customers, for a condition on rows that are already limited to the visible ones."""
     return select(Customer).where(Customer.business_id == member.business_id, Customer.deleted_at.is_(None))
 
 
-def select_visible_customers(member: Member) -> Select[Customer]:
+def select_visible_customers(member: Viewer) -> Select[Customer]:
     statement = select_customers(member)
     if can_view_all_work(member):
         return statement
     return statement.where(Customer.id.in_(select_visible_jobs(member).with_only_columns(Job.customer_id)))
 
 
-def select_visible_estimates(member: Member) -> Select[Estimate]:
+def select_visible_estimates(member: Viewer) -> Select[Estimate]:
     statement = select(Estimate).where(Estimate.business_id == member.business_id)
     if can_view_all_work(member):
         return statement
@@ -47,7 +48,7 @@ def select_visible_estimates(member: Member) -> Select[Estimate]:
     return statement.where(is_source_of_own_job | ((Estimate.author_id == member.id) & is_for_own_customer))
 
 
-def select_visible_invoices(member: Member) -> Select[Invoice]:
+def select_visible_invoices(member: Viewer) -> Select[Invoice]:
     statement = select(Invoice).where(Invoice.business_id == member.business_id)
     if can_view_all_work(member):
         return statement
@@ -61,12 +62,12 @@ def select_visible_invoices(member: Member) -> Select[Invoice]:
     return statement.where(Invoice.jobs.any(Job.assignee_id == member.id), has_only_own_jobs)
 
 
-def select_visible_payments(member: Member) -> Select[Payment]:
+def select_visible_payments(member: Viewer) -> Select[Payment]:
     invoice_ids = select_visible_invoices(member).with_only_columns(Invoice.id)
     return select(Payment).where(Payment.business_id == member.business_id, Payment.invoice_id.in_(invoice_ids))
 
 
-def select_visible_signatures(member: Member) -> Select[Signature]:
+def select_visible_signatures(member: Viewer) -> Select[Signature]:
     return select(Signature).where(
         or_(
             select_visible_jobs(member).where(Job.id == Signature.job_id).exists(),

@@ -12,7 +12,7 @@ from dayrig.schemas.business import BusinessDetail
 from dayrig.schemas.invoice import InvoiceDetail, InvoiceQuery, InvoiceSummary
 from dayrig.services.accounting import connection, failures
 from dayrig.services.businesses.profile import describe_business
-from dayrig.services.invoices.queries import describe_invoice
+from dayrig.services.invoices.details import describe_invoice
 
 router = create_member_router("accounting")
 can_configure = require_permission(Permission.MANAGE_SETTINGS)
@@ -40,4 +40,5 @@ def list_sync_failures(
 @router.post("/invoices/{id}/sync", dependencies=[require_permission(Permission.MANAGE_BILLING)])
 def retry_sync(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
     """Also sends an invoice that was issued before the accounting service was connected."""
-    return describe_invoice(session, failures.retry_sync(session, member, id))
+    invoice = failures.retry_sync(session, member, id)
+    return describe_invoice(session, member, invoice.id)

@@ -20,6 +20,7 @@ from dayrig.schemas.printable import PrintableDocument
 from dayrig.schemas.qr_code import QrCode
 from dayrig.services import printing
 from dayrig.services.invoices import balances, editing, lifecycle, queries, sending
+from dayrig.services.invoices.details import describe_invoice
 
 router = create_member_router("invoices")
 can_manage = require_permission(Permission.MANAGE_BILLING)
@@ -39,24 +40,27 @@ def get_open_balances(session: DatabaseSession, member: CurrentMember) -> OpenBa
 
 @router.post("/invoices", status_code=201, dependencies=[can_manage])
 def create_invoice(session: DatabaseSession, member: CurrentMember, body: InvoiceInput) -> InvoiceDetail:
-    return queries.describe_invoice(session, editing.create_invoice(session, member, body))
+    invoice = editing.create_invoice(session, member, body)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.post("/jobs/{id}/invoice", status_code=201)
 def create_job_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
-    return queries.describe_invoice(session, editing.create_job_invoice(session, member, id))
+    invoice = editing.create_job_invoice(session, member, id)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.get("/invoices/{id}")
 def get_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
-    return queries.describe_invoice(session, queries.get_invoice(session, member, id))
+    return describe_invoice(session, member, id)
 
 
 @router.put("/invoices/{id}")
 def update_invoice(
     session: DatabaseSession, member: CurrentMember, id: UUID, body: InvoiceUpdateInput
 ) -> InvoiceDetail:
-    return queries.describe_invoice(session, editing.update_invoice(session, member, id, body))
+    invoice = editing.update_invoice(session, member, id, body)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.delete("/invoices/{id}", status_code=204, dependencies=[can_manage])
@@ -66,23 +70,27 @@ def delete_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) ->
 
 @router.post("/invoices/{id}/send")
 def send_invoice(session: DatabaseSession, member: CurrentMember, id: UUID, body: SendInput) -> InvoiceDetail:
-    return queries.describe_invoice(session, sending.send_invoice(session, member, id, body.channel))
+    invoice = sending.send_invoice(session, member, id, body.channel)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.post("/invoices/{id}/issue")
 def issue_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
     """Issue a draft without sending it, which makes its public page and QR code work."""
-    return queries.describe_invoice(session, lifecycle.issue_invoice(session, member, id))
+    invoice = lifecycle.issue_invoice(session, member, id)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.post("/invoices/{id}/void", dependencies=[can_manage])
 def void_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
-    return queries.describe_invoice(session, lifecycle.void_invoice(session, member, id))
+    invoice = lifecycle.void_invoice(session, member, id)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.post("/invoices/{id}/duplicate", status_code=201, dependencies=[can_manage])
 def duplicate_invoice(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
-    return queries.describe_invoice(session, editing.duplicate_invoice(session, member, id))
+    invoice = editing.duplicate_invoice(session, member, id)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.get("/invoices/{id}/printable")

@@ -10,7 +10,7 @@ from dayrig.schemas.payment import PaymentInput, PaymentSettingsInput
 from dayrig.schemas.printable import PrintableDocument
 from dayrig.services import printing
 from dayrig.services.businesses.profile import describe_business
-from dayrig.services.invoices.queries import describe_invoice
+from dayrig.services.invoices.details import describe_invoice
 from dayrig.services.payments import gateway, receipts, recording, refunds
 
 router = create_member_router("payments")
@@ -18,17 +18,20 @@ router = create_member_router("payments")
 
 @router.post("/invoices/{id}/payments", status_code=201)
 def record_payment(session: DatabaseSession, member: CurrentMember, id: UUID, body: PaymentInput) -> InvoiceDetail:
-    return describe_invoice(session, recording.record_payment(session, member, id, body))
+    invoice = recording.record_payment(session, member, id, body)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.post("/payments/{id}/refund", dependencies=[require_permission(Permission.REFUND_PAYMENTS)])
 def refund_payment(session: DatabaseSession, member: CurrentMember, id: UUID) -> InvoiceDetail:
-    return describe_invoice(session, refunds.refund_payment(session, member, id))
+    invoice = refunds.refund_payment(session, member, id)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.post("/payments/{id}/send")
 def send_receipt(session: DatabaseSession, member: CurrentMember, id: UUID, body: SendInput) -> InvoiceDetail:
-    return describe_invoice(session, receipts.resend_receipt(session, member, id, body.channel))
+    invoice = receipts.resend_receipt(session, member, id, body.channel)
+    return describe_invoice(session, member, invoice.id)
 
 
 @router.get("/payments/{id}/printable")

@@ -15,7 +15,7 @@ from dayrig.schemas.base import Page
 from dayrig.schemas.estimate import EstimateDetail, EstimateFilter, EstimateQuery, EstimateSummary
 from dayrig.services.documents import select_public_documents
 from dayrig.services.estimates.deposits import find_deposit
-from dayrig.services.messages.log import list_messages
+from dayrig.services.messages.log import select_messages
 from dayrig.services.pagination import AnyRow, fetch_page
 from dayrig.services.records import add_row_lock, fetch_one, get_record, lock_record
 from dayrig.services.visibility import select_visible_estimates, select_visible_jobs
@@ -98,5 +98,5 @@ def describe_estimate(session: Session, member: Member, estimate: Estimate) -> E
         public_url=build_public_url(session, estimate.public_path),
         latest_revision_id=get_latest_revision_id(session, estimate),
         job_id=session.scalar(jobs.with_only_columns(Job.id)),
-        messages=list_messages(session, MessageLog.estimate_id == estimate.id),
+        messages=session.scalars(select_messages(MessageLog.estimate_id == estimate.id)).all(),
     )

@@ -4,21 +4,20 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
+from dayrig.domain.errors.base import NotFoundError
 from dayrig.domain.invoice_status import InvoiceStatus, calculate_balance, count_overdue_days
 from dayrig.models.customer import Customer
 from dayrig.models.invoice import PUBLIC_PATH_PREFIX, Invoice
 from dayrig.models.job import Job
 from dayrig.models.member import Member
-from dayrig.models.message import MessageLog
 from dayrig.models.payment import Payment
 from dayrig.models.payment_attempt import PaymentAttempt
 from dayrig.runtime import build_public_url
 from dayrig.schemas.base import Page
-from dayrig.schemas.invoice import InvoiceDetail, InvoiceFilter, InvoiceQuery, InvoiceSummary
-from dayrig.schemas.payment import PaymentDetail
+from dayrig.schemas.invoice import InvoiceFilter, InvoiceQuery, InvoiceSummary
 from dayrig.services.documents import select_public_documents
 from dayrig.services.invoices.balances import IS_OPEN, build_overdue_condition
-from dayrig.services.messages.log import list_messages
+from dayrig.services.member_queries import MemberQuery
 from dayrig.services.pagination import AnyRow, fetch_page
 from dayrig.services.records import add_row_lock, fetch_one, get_record, lock_record
 from dayrig.services.visibility import select_visible_invoices, select_visible_jobs
@@ -38,19 +37,33 @@ SUMMARY_COLUMNS = (
     Invoice.sync_failure,
     Invoice.created_at,
 )
-# An invoice has few payments and attempts. Its lines and jobs can number hundreds, so they are not joined too.
-DETAIL_LOADERS = tuple(map(joinedload, (Invoice.customer, Invoice.address, Invoice.payments, Invoice.attempts)))
-DETAIL_STATEMENT = select(Invoice).options(*DETAIL_LOADERS).where(Invoice.id == bindparam("invoice_id"))
+LOCK_QUERY = MemberQuery(
+    lambda member: (
+        select_visible_invoices(member)
+        .with_only_columns(Invoice.id)
+        .where(Invoice.id == bindparam("invoice_id"))
+        .with_for_update(of=Invoice, key_share=True)
+    )
+)
+LOCKED_INVOICE_STATEMENT = (
+    select(Invoice)
+    # An invoice has few payments and attempts. Its lines and jobs can number hundreds, so they are not joined too.
+    .options(joinedload(Invoice.customer), joinedload(Invoice.payments), joinedload(Invoice.attempts))
+    .where(Invoice.id == bindparam("invoice_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def get_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
-    return get_record(session, select_visible_invoices(member).options(*DETAIL_LOADERS), invoice_id)
+    statement = select_visible_invoices(member).options(joinedload(Invoice.customer), joinedload(Invoice.address))
+    return get_record(session, statement, invoice_id)
 
 
 def lock_invoice(session: Session, member: Member, invoice_id: UUID) -> Invoice:
-    lock_record(session, select_visible_invoices(member), invoice_id)
+    if LOCK_QUERY.execute(session, member, invoice_id=invoice_id).first() is None:
+        raise NotFoundError(resource=Invoice.__name__)
     # Rows joined to the locking statement would date from before the wait for the lock.
-    return session.scalars(DETAIL_STATEMENT, {"invoice_id": invoice_id}).unique().one()
+    return session.scalars(LOCKED_INVOICE_STATEMENT, {"invoice_id": invoice_id}).unique().one()
 
 
 def lock_invoice_with_jobs(session: Session, member: Member, invoice_id: UUID) -> Invoice:
@@ -108,15 +121,3 @@ def list_invoices(
         )
 
     return fetch_page(session, statement.where(*conditions), query, [Invoice.number], build_summary, descending=True)
-
-
-def describe_invoice(session: Session, invoice: Invoice) -> InvoiceDetail:
-    return InvoiceDetail.from_record(
-        invoice,
-        public_url=build_public_url(session, invoice.public_path),
-        messages=list_messages(session, MessageLog.invoice_id == invoice.id),
-        payments=[
-            PaymentDetail.from_record(payment, receipt_url=build_public_url(session, payment.public_path))
-            for payment in invoice.payments
-        ],
-    )

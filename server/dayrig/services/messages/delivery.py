@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus
+from dayrig.domain.messages import Channel, MessageEvent, MessageFailure, MessageStatus, has_message_expired
 from dayrig.models.message import MessageLog
 from dayrig.providers.errors import ProviderRejectedError
 from dayrig.runtime import get_providers
@@ -55,7 +55,7 @@ def deliver_message(session: Session, message_id: str) -> None:
     message = lock_message(session, message_id)
     if message is None or message.status is MessageStatus.SENT:
         return
-    if message.is_expired:
+    if has_message_expired(message.expires_at):
         message.status, message.failure = MessageStatus.FAILED, MessageFailure.EXPIRED
     elif not is_execution_current(session, message):
         # Without the execution, a later scan queues a current message if one is due.

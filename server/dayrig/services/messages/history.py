@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session, joinedload
 from dayrig.domain.errors.customers import CustomerDeletedError
 from dayrig.domain.errors.messages import MessageNotFailedError, MessageOutdatedError
 from dayrig.domain.invoice_status import InvoiceStatus
-from dayrig.domain.messages import Channel, MessageEvent, MessageStatus
+from dayrig.domain.messages import Channel, MessageEvent, MessageStatus, can_resend_message
 from dayrig.models.estimate import Estimate
 from dayrig.models.invoice import Invoice
 from dayrig.models.job import Job
@@ -95,7 +95,7 @@ def resend_message(session: Session, member: Member, message_id: UUID) -> Messag
         if customer.deleted_at:
             raise CustomerDeletedError(customer_id=customer.id)
         message.to = get_recipient(customer, message.channel)
-    if not message.can_resend or not is_message_current(session, message):
+    if not can_resend_message(message.failure, message.expires_at) or not is_message_current(session, message):
         raise MessageOutdatedError(message_id=message.id)
     refresh_document_body(session, message)
     enqueue_delivery(session, message)

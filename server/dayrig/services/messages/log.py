@@ -1,8 +1,7 @@
-from collections.abc import Sequence
 from dataclasses import asdict
 from uuid import uuid4
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session
 
 from dayrig.domain.messages import Channel, MessageStatus
@@ -35,6 +34,6 @@ def queue_message(
     return message
 
 
-def list_messages(session: Session, condition: ColumnElement[bool]) -> Sequence[MessageLog]:
-    """Return the messages that match `condition`, newest first."""
-    return session.scalars(select(MessageLog).where(condition).order_by(MessageLog.created_at.desc())).all()
+def select_messages(condition: ColumnElement[bool]) -> Select[MessageLog]:
+    """Select the messages that match `condition`, newest first."""
+    return select(MessageLog).where(condition).order_by(MessageLog.created_at.desc())
