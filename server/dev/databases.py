@@ -49,17 +49,17 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str) -> None:
+def prepare_database(database_url: str, revision: str = "head") -> None:
     create_database_if_missing(database_url)
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 @contextmanager
-def create_temporary_database(purpose: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of `DATABASE_URL`, and drop it afterwards."""
+def create_temporary_database(purpose: str, revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database at `revision` on the server of `DATABASE_URL`, and drop it afterwards."""
     database_url = build_database_url(f"dayrig_{purpose}_{secrets.token_hex(4)}")
     try:
-        prepare_database(database_url)
+        prepare_database(database_url, revision)
         disable_synchronous_commit(database_url)
         yield database_url
     finally:

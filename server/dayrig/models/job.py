@@ -40,6 +40,8 @@ class Job(PricedRecord):
         Index(None, "assignee_id", "start"),
         Index(None, "assignee_id", "status"),
         Index(None, "assignee_id", "created_at", "id"),
+        Index(None, "assignee_id", "customer_id"),
+        Index(None, "assignee_id", "invoice_id"),
         Index(None, "status", "start"),
         Index(None, "recurrence_id", "occurrence_date", postgresql_where=text("recurrence_id IS NOT NULL")),
     )

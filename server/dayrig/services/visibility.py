@@ -1,6 +1,7 @@
 """The rows that a member may see. Every query on a member's behalf starts from one of these statements."""
 
 from sqlalchemy import Select, func, or_, select
+from sqlalchemy.orm import aliased
 
 from dayrig.domain.permissions import Permission, has_permission
 from dayrig.models.customer import Customer
@@ -11,6 +12,16 @@ from dayrig.models.member import Member
 from dayrig.models.payment import Payment
 from dayrig.models.signature import Signature
 from dayrig.services.member_queries import Viewer
+
+SIBLING_JOB = aliased(Job)
+# True for a job whose invoice has no other assignee. As an anti-join, this would be estimated to leave no rows,
+# and a list would read every invoice before sorting.
+SHARES_ASSIGNEE_WITH_SIBLINGS = (
+    select(func.every(SIBLING_JOB.assignee_id.is_not_distinct_from(Job.assignee_id)))
+    .where(SIBLING_JOB.invoice_id == Job.invoice_id)
+    .correlate_except(SIBLING_JOB)
+    .scalar_subquery()
+)
 
 
 def can_view_all_work(member: Viewer) -> bool:
@@ -35,7 +46,7 @@ def select_visible_customers(member: Viewer) -> Select[Customer]:
     statement = select_customers(member)
     if can_view_all_work(member):
         return statement
-    return statement.where(Customer.id.in_(select_visible_jobs(member).with_only_columns(Job.customer_id)))
+    return statement.where(Customer.id.in_(select(Job.customer_id).where(Job.assignee_id == member.id)))
 
 
 def select_visible_estimates(member: Viewer) -> Select[Estimate]:
@@ -52,14 +63,7 @@ def select_visible_invoices(member: Viewer) -> Select[Invoice]:
     statement = select(Invoice).where(Invoice.business_id == member.business_id)
     if can_view_all_work(member):
         return statement
-    # As an anti-join, this would be estimated to leave no rows, and a list would read every invoice before sorting.
-    has_only_own_jobs = (
-        select(func.every(Job.assignee_id.is_not_distinct_from(member.id)))
-        .where(Job.invoice_id == Invoice.id)
-        .correlate_except(Job)
-        .scalar_subquery()
-    )
-    return statement.where(Invoice.jobs.any(Job.assignee_id == member.id), has_only_own_jobs)
+    return statement.where(Invoice.jobs.any((Job.assignee_id == member.id) & SHARES_ASSIGNEE_WITH_SIBLINGS))
 
 
 def select_visible_payments(member: Viewer) -> Select[Payment]:

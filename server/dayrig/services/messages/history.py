@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
-from sqlalchemy.orm import Session, joinedload
+from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy.orm import QueryableAttribute, Session, joinedload
 
 from dayrig.domain.errors.customers import CustomerDeletedError
 from dayrig.domain.errors.messages import MessageNotFailedError, MessageOutdatedError
@@ -11,7 +11,6 @@ from dayrig.domain.invoice_status import InvoiceStatus
 from dayrig.domain.messages import Channel, MessageEvent, MessageStatus, can_resend_message
 from dayrig.models.estimate import Estimate
 from dayrig.models.invoice import Invoice
-from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.models.message import MessageLog, Notification
 from dayrig.models.outbox_task import TaskKind
@@ -25,7 +24,7 @@ from dayrig.services.messages.log import enqueue_delivery
 from dayrig.services.messages.rules import get_rule
 from dayrig.services.outbox import cancel_task
 from dayrig.services.pagination import fetch_page
-from dayrig.services.records import get_record, lock_record
+from dayrig.services.records import RecordT, get_entity, get_record, lock_record
 from dayrig.services.visibility import (
     can_view_all_work,
     select_visible_estimates,
@@ -34,16 +33,21 @@ from dayrig.services.visibility import (
 )
 
 
+def is_visible(id_column: QueryableAttribute[UUID | None], records: Select[RecordT]) -> ColumnElement[bool]:
+    """Look up one row for each message. With EXISTS, PostgreSQL first collects all of `records`."""
+    record_id = get_entity(records).id
+    matching_id = records.with_only_columns(record_id).where(record_id == id_column).scalar_subquery()
+    return id_column.is_not(None) & matching_id.is_not(None)
+
+
 def select_visible_messages(member: Member) -> Select[MessageLog]:
     statement = select(MessageLog).where(MessageLog.business_id == member.business_id)
     if can_view_all_work(member):
         return statement
     return statement.where(
-        or_(
-            select_visible_jobs(member).where(Job.id == MessageLog.job_id).exists(),
-            select_visible_estimates(member).where(Estimate.id == MessageLog.estimate_id).exists(),
-            select_visible_invoices(member).where(Invoice.id == MessageLog.invoice_id).exists(),
-        )
+        is_visible(MessageLog.job_id, select_visible_jobs(member))
+        | is_visible(MessageLog.estimate_id, select_visible_estimates(member))
+        | is_visible(MessageLog.invoice_id, select_visible_invoices(member))
     )
 
 

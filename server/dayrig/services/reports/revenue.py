@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from itertools import pairwise
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, DateTime, Select, bindparam, func, select, union_all
 from sqlalchemy.orm import QueryableAttribute, Session
 
 from dayrig.domain.clock import ONE_DAY, get_day_start
@@ -9,29 +9,31 @@ from dayrig.domain.reports.periods import Period, ReportInterval, list_bucket_bo
 from dayrig.models.business import Business
 from dayrig.models.payment import Payment
 from dayrig.schemas.report import RevenueBucket
+from dayrig.services.reports.ranges import BUSINESS_ID, is_within_range
 
 
-def sum_payments(
-    session: Session, business: Business, time_column: QueryableAttribute[datetime | None], boundaries: list[date]
-) -> list[int]:
-    """Sum the payments whose `time_column` lies between each pair of consecutive `boundaries`."""
-    instants = [get_day_start(day, business.time_zone) for day in boundaries]
-    bucket_index = (func.width_bucket(time_column, instants) - 1).label("bucket_index")
-    rows = session.execute(
-        select(bucket_index, func.sum(Payment.amount_minor))
-        .where(Payment.business_id == business.id, time_column >= instants[0], time_column < instants[-1])
+def select_bucket_totals(time_column: QueryableAttribute[datetime | None], sign: int) -> Select[int, int]:
+    bucket_index = func.width_bucket(time_column, bindparam("instants", type_=ARRAY(DateTime(timezone=True)))) - 1
+    return (
+        select(bucket_index.label("bucket_index"), sign * func.sum(Payment.amount_minor))
+        .where(Payment.business_id == BUSINESS_ID, is_within_range(time_column))
         .group_by("bucket_index")
     )
-    totals = [0] * (len(boundaries) - 1)
-    for index, total_minor in rows:
-        totals[index] = int(total_minor)
-    return totals
+
+
+REVENUE_STATEMENT = union_all(
+    select_bucket_totals(Payment.created_at, 1), select_bucket_totals(Payment.refunded_at, -1)
+)
 
 
 def sum_revenue(session: Session, business: Business, boundaries: list[date]) -> list[int]:
-    received = sum_payments(session, business, Payment.created_at, boundaries)
-    refunded = sum_payments(session, business, Payment.refunded_at, boundaries)
-    return [received_minor - refunded_minor for received_minor, refunded_minor in zip(received, refunded, strict=True)]
+    """Sum payments minus refunds between each pair of consecutive `boundaries`."""
+    instants = [get_day_start(day, business.time_zone) for day in boundaries]
+    parameters = {"business_id": business.id, "instants": instants, "start": instants[0], "end": instants[-1]}
+    totals = [0] * (len(boundaries) - 1)
+    for index, total_minor in session.execute(REVENUE_STATEMENT, parameters):
+        totals[index] += int(total_minor)
+    return totals
 
 
 def list_revenue_buckets(

@@ -1,7 +1,6 @@
-from datetime import datetime
 from fractions import Fraction
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from dayrig.domain.clock import get_date_range_bounds
@@ -17,7 +16,26 @@ from dayrig.models.job import Job
 from dayrig.models.member import Member
 from dayrig.schemas.report import ReportQuery, ReportSummary, TechnicianJobCount
 from dayrig.services.reports.outstanding import sum_outstanding_by_age
+from dayrig.services.reports.ranges import BUSINESS_ID, is_within_range
 from dayrig.services.reports.revenue import list_revenue_buckets
+
+# Only an approved estimate gets revisions, so revision 1 holds its chain's first send and its outcome.
+ESTIMATE_COUNTS_STATEMENT = select(
+    func.count().label("sent_count"),
+    func.count().filter(Estimate.status == EstimateStatus.APPROVED).label("approved_count"),
+).where(Estimate.business_id == BUSINESS_ID, Estimate.revision == 1, is_within_range(Estimate.sent_at))
+COMPLETED_JOBS_STATEMENT = (
+    select(Member.id.label("member_id"), Member.name, func.count().label("job_count"))
+    .join_from(Job, Job.assignee)
+    .where(Job.business_id == BUSINESS_ID, is_within_range(Job.completed_at))
+    .group_by(Member.id)
+    .order_by(func.count().desc(), Member.name, Member.id)
+)
+ISSUED_INVOICES_STATEMENT = select(
+    func.count().label("invoice_count"),
+    func.coalesce(func.sum(Invoice.total_minor), 0).label("total_minor"),
+    func.coalesce(func.sum(Invoice.tax_minor), 0).label("tax_minor"),
+).where(Invoice.business_id == BUSINESS_ID, Invoice.status != InvoiceStatus.VOID, is_within_range(Invoice.issued_at))
 
 
 def calculate_percentage(numerator: int, denominator: int) -> int | None:
@@ -33,43 +51,6 @@ def resolve_period(business: Business, query: ReportQuery) -> Period:
     return resolve_preset(query.preset, business.today)
 
 
-def count_estimates(session: Session, business: Business, start: datetime, end: datetime) -> Row[int, int]:
-    # Only an approved estimate gets revisions, so revision 1 holds its chain's first send and its outcome.
-    return session.execute(
-        select(
-            func.count().label("sent_count"),
-            func.count().filter(Estimate.status == EstimateStatus.APPROVED).label("approved_count"),
-        )
-        .where(Estimate.business_id == business.id, Estimate.revision == 1)
-        .where(Estimate.sent_at >= start, Estimate.sent_at < end)
-    ).one()
-
-
-def count_completed_jobs(
-    session: Session, business: Business, start: datetime, end: datetime
-) -> list[TechnicianJobCount]:
-    rows = session.execute(
-        select(Member.id.label("member_id"), Member.name, func.count().label("job_count"))
-        .join_from(Job, Job.assignee)
-        .where(Job.business_id == business.id, Job.completed_at >= start, Job.completed_at < end)
-        .group_by(Member.id)
-        .order_by(func.count().desc(), Member.name, Member.id)
-    )
-    return [TechnicianJobCount.from_record(row) for row in rows]
-
-
-def sum_issued_invoices(session: Session, business: Business, start: datetime, end: datetime) -> Row[int, int, int]:
-    return session.execute(
-        select(
-            func.count().label("invoice_count"),
-            func.coalesce(func.sum(Invoice.total_minor), 0).label("total_minor"),
-            func.coalesce(func.sum(Invoice.tax_minor), 0).label("tax_minor"),
-        )
-        .where(Invoice.business_id == business.id, Invoice.status != InvoiceStatus.VOID)
-        .where(Invoice.issued_at >= start, Invoice.issued_at < end)
-    ).one()
-
-
 def build_summary(session: Session, member: Member, query: ReportQuery) -> ReportSummary:
     business = member.business
     period = resolve_period(business, query)
@@ -81,9 +62,10 @@ def build_summary(session: Session, member: Member, query: ReportQuery) -> Repor
     revenue_minor = sum(bucket.revenue_minor for bucket in buckets)
     previous_revenue_minor = sum(bucket.previous_revenue_minor for bucket in buckets)
     age_groups = sum_outstanding_by_age(session, member)
-    estimates = count_estimates(session, business, start, end)
-    technicians = count_completed_jobs(session, business, start, end)
-    invoices = sum_issued_invoices(session, business, start, end)
+    parameters = {"business_id": business.id, "start": start, "end": end}
+    estimates = session.execute(ESTIMATE_COUNTS_STATEMENT, parameters).one()
+    technicians = [TechnicianJobCount.from_record(row) for row in session.execute(COMPLETED_JOBS_STATEMENT, parameters)]
+    invoices = session.execute(ISSUED_INVOICES_STATEMENT, parameters).one()
 
     return ReportSummary(
         from_date=period.from_date,
