@@ -16,6 +16,7 @@ VALUES_BY_NAME = BUSINESS_PROFILE | {
     "password": PASSWORD,
     "strokes": STROKES,
     "qty": "1",
+    "slug": "sample-slug",
     "toDate": "2031-03-04",
     "query": "Maple",
 }

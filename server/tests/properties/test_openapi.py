@@ -9,6 +9,7 @@ from schemathesis import GenerationMode
 from tests.access.operations import OPENAPI, OPERATIONS, PATH_ID_PATTERN, build_value
 from tests.access.records import RECORD_NAMES, Records
 from tests.properties.configuration import PROPERTY_SETTINGS
+from tests.properties.preconditions import prepare_operation
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI)
 SCHEMA.config.generation.update(with_security_parameters=False)
@@ -31,10 +32,45 @@ def send_case(client, case):
     return client.request(request.method, request.url, headers=headers, content=request.body)
 
 
+class OperationTester:
+    """Sends cases to one operation, and restores its precondition after each success."""
+
+    def __init__(self, admin_client, operation):
+        self.admin_client, self.operation = admin_client, operation
+        self.records = Records(admin_client)
+        self.precondition = None
+
+    def get_precondition(self):
+        self.precondition = self.precondition or prepare_operation(self.admin_client, self.operation)
+        return self.precondition
+
+    def build_valid_body(self):
+        return build_value(None, self.operation.json_schema, self.records.get_id) | self.get_precondition().fields
+
+    def send(self, case):
+        precondition = self.get_precondition()
+        for name in PATH_ID_PATTERN.findall(self.operation.path):
+            case.path_parameters["id"] = precondition.record["id"] if precondition.record else self.records.get_id(name)
+        response = send_case(precondition.client, case)
+        if response.is_success:
+            self.precondition = None
+        return response
+
+
+@pytest.mark.parametrize("operation", [operation for operation in OPERATIONS if operation.json_schema], ids=str)
+def test_valid_body_succeeds(admin_client, operation):
+    """Otherwise the generated fields would reach only a refusal. The operation then needs an entry in `PREPARERS`."""
+    tester = OperationTester(admin_client, operation)
+    case = SCHEMA[operation.path][operation.method].Case(body=tester.build_valid_body(), media_type="application/json")
+
+    response = tester.send(case)
+
+    assert response.is_success, response.text
+
+
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)
 def test_no_request_causes_server_error(admin_client, operation):
-    records = Records(admin_client)
-    path_ids = {"id": records.get_id(name) for name in PATH_ID_PATTERN.findall(operation.path)}  # noqa: B035
+    tester = OperationTester(admin_client, operation)
     schema_operation = SCHEMA[operation.path][operation.method]
 
     @PROPERTY_SETTINGS
@@ -43,14 +79,15 @@ def test_no_request_causes_server_error(admin_client, operation):
         strategies.data(),
     )
     def check_case(case, data):
-        case.path_parameters = case.path_parameters | path_ids
-        case.query = replace_ids(case.query, records)
-        case.body = replace_ids(case.body, records)
-        if operation.json_schema and isinstance(case.body, dict) and case.body and data.draw(strategies.booleans()):
-            # Generated text is never a valid time zone or currency, so one generated field goes into a valid body.
-            name = data.draw(strategies.sampled_from(list(case.body)))
-            case.body = build_value(None, operation.json_schema, records.get_id) | {name: case.body[name]}
+        case.query = replace_ids(case.query, tester.records)
+        case.body = replace_ids(case.body, tester.records)
+        if operation.json_schema and isinstance(case.body, dict) and not data.draw(strategies.booleans()):
+            # Generated text is never a valid time zone or password, so one generated field goes into a valid body.
+            names = [name for name in case.body if name not in tester.get_precondition().fields]
+            name = data.draw(strategies.sampled_from(names)) if names else None
+            case.body = tester.build_valid_body() | ({name: case.body[name]} if names else {})
+            case.headers.clear()
 
-        assert send_case(admin_client, case).status_code < 500
+        assert tester.send(case).status_code < 500
 
     check_case()

@@ -2,19 +2,27 @@
 
 import json
 import re
+from uuid import uuid4
 
 import pytest
 from hypothesis import given, strategies
-from sqlalchemy import delete
 
-from dayrig.models.rate_limit_hit import RateLimitHit
 from dayrig.schemas.booking import BookingForm
 from dayrig.schemas.estimate import ApprovalForm
 from dayrig.schemas.payment import WebChargeForm
+from dev.fakes.payment_gateway import SUCCESS_CARD
 from tests.bookings.factories import BOOKING_FORM, get_booking_url
-from tests.factories import PASSWORD, STROKES, create_sent_estimate, create_sent_invoice
+from tests.factories import (
+    PASSWORD,
+    STROKES,
+    create_approved_estimate,
+    create_sent_estimate,
+    create_sent_invoice,
+    create_user_client,
+)
 from tests.payments.factories import connect_payment_account
 from tests.properties.configuration import PROPERTY_SETTINGS
+from tests.properties.preconditions import receive_latest_email, reset_rate_limits
 
 FIELD_VALUES = strategies.one_of(
     strategies.sampled_from(["\x00", "", "a\r\nb", "NaN", "1e999", "9" * 5000, "[" * 5000, "0001-01-01", "9999-12-31"]),
@@ -41,10 +49,23 @@ def prepare_decline(client):
     return f"{create_sent_estimate(client)['publicUrl']}/decline", {"reason": ""}
 
 
-def prepare_payment(client):
-    url = create_sent_invoice(client)["publicUrl"]
+def prepare_charge(client, url):
     page_values = dict(re.findall(r'name="(\w+)" value="([^"]*)"', client.get(url).text))
-    return f"{url}/pay", build_blank_form(WebChargeForm) | page_values
+    return f"{url}/pay", build_blank_form(WebChargeForm) | page_values | {"source": SUCCESS_CARD.source}
+
+
+def prepare_payment(client):
+    return prepare_charge(client, create_sent_invoice(client)["publicUrl"])
+
+
+def prepare_deposit(client):
+    return prepare_charge(client, create_approved_estimate(client, depositPct="25")["publicUrl"])
+
+
+def prepare_password_reset(client):
+    email = f"{uuid4().hex}@example.com"
+    create_user_client(client.api_app, email).post_json("/auth/password-reset", email=email)
+    return re.search(r"http\S+", receive_latest_email(client).body)[0], {"password": PASSWORD}
 
 
 def prepare_report_sign_in(client):
@@ -52,16 +73,24 @@ def prepare_report_sign_in(client):
 
 
 @pytest.mark.parametrize(
-    "prepare_form", [prepare_booking, prepare_approval, prepare_decline, prepare_payment, prepare_report_sign_in]
+    "prepare_form",
+    [
+        prepare_booking,
+        prepare_approval,
+        prepare_decline,
+        prepare_payment,
+        prepare_deposit,
+        prepare_password_reset,
+        prepare_report_sign_in,
+    ],
 )
-def test_no_form_causes_server_error(admin_client, session_factory, prepare_form):
+def test_no_form_causes_server_error(admin_client, prepare_form):
     connect_payment_account(admin_client)
 
     @PROPERTY_SETTINGS
     @given(strategies.data())
     def check_form(data):
-        with session_factory.begin() as session:
-            session.execute(delete(RateLimitHit))
+        reset_rate_limits(admin_client)
         url, form = prepare_form(admin_client)
         changes = data.draw(strategies.dictionaries(strategies.sampled_from(sorted(form)), FIELD_VALUES, max_size=2))
         valid_values = {name: value for name, value in form.items() if value}
