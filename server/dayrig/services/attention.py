@@ -22,6 +22,7 @@ from dayrig.services.visibility import select_visible_estimates, select_visible_
 
 FAILED_MESSAGE_WINDOW = timedelta(days=7)
 MAX_LISTED_MESSAGES = 20
+LATER_MESSAGE = aliased(MessageLog)
 
 
 def count_jobs(session: Session, member: Member, condition: ColumnElement[bool]) -> int:
@@ -30,15 +31,14 @@ def count_jobs(session: Session, member: Member, condition: ColumnElement[bool])
 
 def select_failed_messages(member: Member) -> Select[MessageLog, str, int]:
     """Select recent failed messages to customers, unless they were sent again or their job no longer waits."""
-    later_message = aliased(MessageLog)
     was_sent_again = exists().where(
-        later_message.customer_id == MessageLog.customer_id,
-        later_message.event == MessageLog.event,
-        later_message.job_id.is_not_distinct_from(MessageLog.job_id),
-        later_message.estimate_id.is_not_distinct_from(MessageLog.estimate_id),
-        later_message.invoice_id.is_not_distinct_from(MessageLog.invoice_id),
-        later_message.payment_id.is_not_distinct_from(MessageLog.payment_id),
-        later_message.created_at > MessageLog.created_at,
+        LATER_MESSAGE.customer_id == MessageLog.customer_id,
+        LATER_MESSAGE.event == MessageLog.event,
+        LATER_MESSAGE.job_id.is_not_distinct_from(MessageLog.job_id),
+        LATER_MESSAGE.estimate_id.is_not_distinct_from(MessageLog.estimate_id),
+        LATER_MESSAGE.invoice_id.is_not_distinct_from(MessageLog.invoice_id),
+        LATER_MESSAGE.payment_id.is_not_distinct_from(MessageLog.payment_id),
+        LATER_MESSAGE.created_at > MessageLog.created_at,
     )
     is_job_past_waiting = exists().where(Job.id == MessageLog.job_id, Job.status.not_in(UNSTARTED_JOB_STATUSES))
     return (

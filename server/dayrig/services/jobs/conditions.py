@@ -14,6 +14,8 @@ from dayrig.models.job import Job
 from dayrig.models.recurrence import Recurrence
 
 JOB_END = Job.start + func.make_interval(0, 0, 0, 0, 0, Job.duration_min)
+# Shared, because the first use of an alias adapts all its columns.
+OTHER_JOB = aliased(Job)
 
 
 def build_ends_after_condition(instant: datetime) -> ColumnElement[bool]:
@@ -30,20 +32,18 @@ def build_unfinished_condition(business: Business) -> ColumnElement[bool]:
 
 def build_after_next_occurrence_condition() -> ColumnElement[bool]:
     """Match the occurrences that follow their recurrence's next one, which would crowd a history or a search."""
-    earlier_job = aliased(Job)
     return exists().where(
-        earlier_job.recurrence_id == Job.recurrence_id,
-        earlier_job.status.in_(UNSTARTED_JOB_STATUSES),
-        earlier_job.start > get_utc_now(),
-        earlier_job.start < Job.start,
+        OTHER_JOB.recurrence_id == Job.recurrence_id,
+        OTHER_JOB.status.in_(UNSTARTED_JOB_STATUSES),
+        OTHER_JOB.start > get_utc_now(),
+        OTHER_JOB.start < Job.start,
         Job.started_at.is_(None),
     )
 
 
 def build_paused_condition() -> ColumnElement[bool]:
     """Match the last occurrence of each paused recurrence."""
-    later_job = aliased(Job)
     has_later_occurrence = exists().where(
-        later_job.recurrence_id == Job.recurrence_id, later_job.occurrence_date > Job.occurrence_date
+        OTHER_JOB.recurrence_id == Job.recurrence_id, OTHER_JOB.occurrence_date > Job.occurrence_date
     )
     return Job.recurrence.has(Recurrence.status == RecurrenceStatus.PAUSED) & ~has_later_occurrence

@@ -18,6 +18,10 @@ def create_job(session: Session, member: Member, job_input: JobInput) -> Job:
         status=JobStatus.UNSCHEDULED,
         duration_min=DEFAULT_DURATION_MIN,
         notes_author_id=member.id,
+        # A collection that is not set would be queried after the insert.
+        note_conflicts=[],
+        photos=[],
+        signatures=[],
     )
     initialize_record(session, member, job, job_input)
     changes = apply_slot(session, member, job, job_input)
