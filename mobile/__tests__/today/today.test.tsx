@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { addCalendarDays, getToday, toTimestamp } from "@/lib/domain/dates";
 
 import { TestUser } from "../../../dev/testApi";
+import { createCompletedJob, createStartedJob } from "../../../dev/testBilling";
 import { createOwner, fillField, findControl, renderApp, SERVER_URL, tap } from "../support/app";
 import { interceptRequests } from "../support/faults";
 import { createOwnJob } from "../support/jobs";
@@ -38,6 +39,27 @@ test("a technician's On my way logs a sent text and sets the job en route", asyn
       expect.objectContaining({ event: "en_route", channel: "sms", status: "sent" }),
     ),
   );
+});
+
+describe("a job booked for a later day", () => {
+  async function openTodayAfter(createJob) {
+    const owner = await createOwner();
+    const start = toTimestamp(addCalendarDays(getToday("America/New_York"), 2), "09:00", "America/New_York");
+    await createJob(owner, { assigneeId: await owner.getMemberId(), start });
+    await renderApp({ user: owner });
+  }
+
+  test("is the current job once it is started", async () => {
+    await openTodayAfter(createStartedJob);
+
+    expect(await screen.findByText("Current job")).toBeOnTheScreen();
+  });
+
+  test("counts as done today once it is completed", async () => {
+    await openTodayAfter(createCompletedJob);
+
+    expect(await screen.findByText(/1 done/)).toBeOnTheScreen();
+  });
 });
 
 test("On my way says so when the customer has no phone", async () => {

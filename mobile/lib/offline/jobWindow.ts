@@ -3,7 +3,7 @@ import { addCalendarDays, type DateRange, getToday, toTimestamp } from "@/lib/do
 import { getEndMs } from "@/lib/domain/schedule";
 
 const PAST_DAY_COUNT = 1;
-const FUTURE_DAY_COUNT = 7;
+export const FUTURE_DAY_COUNT = 7;
 
 /** The member's own jobs around the day of the last sync, with their details. */
 export interface JobWindow extends DateRange {

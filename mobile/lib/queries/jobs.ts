@@ -30,7 +30,7 @@ export interface JobFilter {
 
 // The cache holds only what the server sent. Each hook below applies the pending writes on top of it.
 
-function useJobWindowRangeQuery({ fromDate, toDate }: DateRange) {
+export function useJobWindowRangeQuery({ fromDate, toDate }: DateRange) {
   const account = useAccount();
   const { timeZone } = account.business;
   const { pendingWrites } = useWriteQueue();
