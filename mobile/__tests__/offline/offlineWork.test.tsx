@@ -151,6 +151,12 @@ describe("notes that the office also changed", () => {
     expect(screen.getByText("Bring a ladder")).toBeOnTheScreen();
   });
 
+  test("are announced when they sync", async () => {
+    await createConflict();
+
+    expect(await screen.findByText(/^Your notes for Maple Street Bakery replaced/)).toBeOnTheScreen();
+  });
+
   test("can both be kept", async () => {
     const { expectServerJob } = await createConflict();
 

@@ -47,7 +47,7 @@ export function simulateServer({ faults = [], errorsByJobId = {} } = {}) {
     if (errorsByJobId[jobId]) return buildError(...errorsByJobId[jobId]);
 
     server.appliedWrites.push({ jobId, route, body });
-    const job = { id: jobId, status: "in_progress" };
+    const job = { id: jobId, status: "in_progress", noteConflicts: [] };
     const response = buildResponse(200, body.clientId ? { clientId: body.clientId, job } : job);
     recordsByKey.set(headers["Idempotency-Key"], { fingerprint, response });
     return response;

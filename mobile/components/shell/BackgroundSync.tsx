@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
 import { usePush } from "@/components/notifications/usePush";
+import { useNoteConflictToast } from "@/components/sync/useNoteConflictToast";
 import { openLiveSocket } from "@/lib/api/liveSocket";
 import { ALL_TABLES, invalidateAllQueries, invalidateTables } from "@/lib/api/queryClient";
 import { useIsForeground } from "@/lib/hooks/useIsForeground";
@@ -53,5 +54,6 @@ export function BackgroundSync() {
   useLiveUpdates();
   useRefetchOnRoleChange();
   usePush();
+  useNoteConflictToast();
   return null;
 }

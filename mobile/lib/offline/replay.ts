@@ -4,6 +4,7 @@ import { ApiError, hasErrorCode, isRetryable } from "@/lib/api/errors";
 import { invalidateAllQueries } from "@/lib/api/queryClient";
 import { getBackoffDelayMs } from "@/lib/domain/backoff";
 import { replaceCachedJob } from "@/lib/offline/jobCache";
+import { listCachedConflictIds, publishNewConflict } from "@/lib/offline/noteConflicts";
 import { flushPersistedCache } from "@/lib/offline/persistedCache";
 import type { QueuedWrite } from "@/lib/offline/queuedWrite";
 import { sendWrite } from "@/lib/offline/sendWrite";
@@ -29,7 +30,10 @@ function isTemporaryFailure(error: unknown): boolean {
 /** Resolves with the refusal, or with undefined if the server has the write. Rejects on a temporary failure. */
 async function deliverWrite(write: QueuedWrite, signal: AbortSignal): Promise<QueuedWrite["refusal"]> {
   try {
-    await replaceCachedJob(write.job.id, await sendWrite(write, signal));
+    const knownConflictIds = listCachedConflictIds(write.job.id);
+    const job = await sendWrite(write, signal);
+    await replaceCachedJob(write.job.id, job);
+    if (job && write.change.kind === "notes") publishNewConflict(job, knownConflictIds);
     // Otherwise a restart could find the change in neither the cache nor the queue.
     await flushPersistedCache();
     return undefined;
