@@ -167,3 +167,19 @@ test("reordering the list shows the new times without saving them", async () => 
   expect(await findControl("Was 9:00 AM")).toHaveTextContent(/^12:00 PM2:00 PMCorner Cafe/);
   await waitForSavedJob(job, { start: toStart("13:00") });
 });
+
+test("a second reordering removes the first one's Undo", async () => {
+  await bookJob(owner, "Corner Cafe", "09:00");
+  await openSchedule();
+  await tap("List", "radio");
+  await tap("Actions for Pine Motel");
+  await tap("Move earlier", "menuitem");
+  await tap("Save new times");
+  await findControl("Undo");
+
+  await tap("Actions for Pine Motel");
+  await tap("Move later", "menuitem");
+
+  await findControl("Save new times");
+  expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
+});

@@ -5,6 +5,7 @@ import { useBatchMove } from "@/components/schedule/useBatchMove";
 import { rescheduleInOrder } from "@/lib/domain/schedule";
 import { t } from "@/lib/i18n";
 import type { ScheduledJob } from "@/lib/queries/schedule";
+import { dismissToast } from "@/lib/store/toast";
 
 /** `savedJobs` in the order of `draftIds`, with new starts. A draft for another set of jobs is ignored. */
 function applyDraft(savedJobs: ScheduledJob[], draftIds: string[]): ScheduledJob[] {
@@ -26,6 +27,8 @@ export function useReorderDraft(savedJobs: ScheduledJob[]) {
   }
 
   function moveItem(fromIndex: number, toIndex: number) {
+    // The Undo of an earlier move would otherwise cover the draft's Save button.
+    dismissToast();
     setDraftIds(reorderItems(jobs, fromIndex, toIndex).map(({ id }) => id));
   }
 
