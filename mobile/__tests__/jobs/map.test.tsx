@@ -59,6 +59,16 @@ test("without map keys the jobs are listed and no map is mounted", async () => {
   expect(screen.queryByLabelText(PIN_LABEL)).toBeNull();
 });
 
+test("a team's stop names its assignee", async () => {
+  const owner = await createOwner();
+  await createOwnJob(owner, { assigneeId: await (await owner.addStaff("technician")).getMemberId() });
+  await renderApp({ user: owner, path: "/schedule" });
+
+  await tap("Show map");
+
+  expect(await screen.findByText(/M · Sam Staff$/)).toBeOnTheScreen();
+});
+
 test("a tap on the map sets the address's pin", async () => {
   const expectSavedAddress = await openMap({ hasPin: false });
   await tap("Set pin");

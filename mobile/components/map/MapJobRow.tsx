@@ -14,6 +14,7 @@ import { useFormatters } from "@/lib/hooks/useFormatters";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { formatDecimal, getPhoneLocale } from "@/lib/i18n/locale";
+import { useMembersQuery } from "@/lib/queries/members";
 import { spacing } from "@/lib/theme/metrics";
 
 const METERS_PER_UNIT = { miles: 1609.344, kilometers: 1000 };
@@ -27,6 +28,8 @@ function formatDistance(from: Coordinates, to: Coordinates): string {
 
 export function MapJobRow({ job, position }: { job: Stop | JobSummary; position: Coordinates | null }) {
   const { formatTime } = useFormatters();
+  const { data: members = [] } = useMembersQuery();
+  const assigneeName = members.length > 1 && members.find(({ id }) => id === job.assigneeId)?.name;
   const isStop = "coordinates" in job;
   const distance = isStop && position && formatDistance(position, job.coordinates);
   const pinButton = (
@@ -47,7 +50,7 @@ export function MapJobRow({ job, position }: { job: Stop | JobSummary; position:
     >
       <Row gap="sm" wrap style={styles.status}>
         <JobBadge job={job} />
-        <Text variant="label">{joinDetails(job.start && formatTime(job.start), distance)}</Text>
+        <Text variant="label">{joinDetails(job.start && formatTime(job.start), assigneeName, distance)}</Text>
       </Row>
     </ActionRow>
   );
