@@ -11,7 +11,7 @@ const ICONS = { none: "remove-circle-outline", pending: "sync-outline", synced: 
 
 /** A banner after a failed accounting sync, and one quiet line otherwise. */
 export function InvoiceSyncStatus({ invoice }: { invoice: InvoiceDetail }) {
-  const { id, issuedAt, syncStatus } = invoice;
+  const { id, issuedAt, syncStatus, syncFailure } = invoice;
   const canSync = useCanSyncInvoices();
   const syncInvoice = useSyncInvoice();
   if (!canSync || !issuedAt) return null;
@@ -19,7 +19,8 @@ export function InvoiceSyncStatus({ invoice }: { invoice: InvoiceDetail }) {
   const message = t(`payments.accounting.statuses.${syncStatus}`);
   const action = { needsConnection: true, onPress: () => syncInvoice(id) };
   if (syncStatus === "failed") {
-    return <Banner tone="danger" message={message} action={{ label: t("common.retry"), ...action }} />;
+    const lines = syncFailure ? [message, t(`payments.accounting.failures.${syncFailure}`)] : [message];
+    return <Banner tone="danger" message={lines.join("\n")} action={{ label: t("common.retry"), ...action }} />;
   }
   return (
     <Row gap="sm" justify="space-between" wrap>
