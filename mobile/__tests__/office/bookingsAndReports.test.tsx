@@ -56,12 +56,21 @@ describe("bookings", () => {
 });
 
 describe("reports", () => {
-  test("tapping a bar selects its period", async () => {
+  async function openReportsAfterPayment() {
     const owner = await createOwner();
     const invoice = await owner.createSentInvoice();
     await owner.post(`/invoices/${invoice.id}/payments`, { method: "cash", amountMinor: 4_000 });
     await renderApp({ user: owner, path: "/reports" });
+  }
+
+  test("the latest bar is selected at first", async () => {
+    await openReportsAfterPayment();
+
     expect(await findControl(/: \$40\.00, against/, "radio")).toBeChecked();
+  });
+
+  test("tapping a bar selects its period", async () => {
+    await openReportsAfterPayment();
 
     await tap(/: \$0\.00, against/, "radio");
 
