@@ -41,3 +41,20 @@ test("a slow deletion leaves the next selection open", async ({ app, page, owner
   await expect(app.findText("Draft deleted")).toBeVisible();
   await expect(app.findControl("Invoice 2", "heading")).toBeVisible();
 });
+
+test("a rotation keeps the customer search", async ({ app, page, owner }) => {
+  await owner.createCustomer();
+  await app.open(owner, "/customers");
+  await app.findControl("Search", "searchbox").fill("Maple");
+
+  await page.setViewportSize({ width: 820, height: 1180 });
+
+  await expect(app.findText("Choose a customer")).toBeHidden();
+  await expect(app.findControl("Search", "searchbox")).toHaveValue("Maple");
+});
+
+test("an invoice selects Billing in the sidebar", async ({ app, owner }) => {
+  await app.open(owner, `/invoices/${(await owner.createInvoice()).id}`);
+
+  await expect(app.findControl("Billing", "tab")).toHaveAttribute("aria-selected", "true");
+});

@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { HEADER_HEIGHT, SIDEBAR_WIDTH, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
@@ -22,6 +23,7 @@ function openDestination(path: string): void {
 export function Sidebar() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useLayout();
   const selectedPath = `/${usePathname().split("/")[1]}`;
   const destinations = useDestinations();
 
@@ -34,8 +36,8 @@ export function Sidebar() {
         </Text>
       </Row>
       <ScrollView role="tablist" contentContainerStyle={{ paddingBottom: insets.bottom }}>
-        {destinations.map(({ name, path, icon, selectedIcon, badge }) => {
-          const isSelected = path === selectedPath;
+        {destinations.map(({ name, path, relatedPaths = [], icon, selectedIcon, badge }) => {
+          const isSelected = [path, ...relatedPaths].includes(selectedPath);
           return (
             <View key={name} style={[styles.item, isSelected && styles.selectedItem]}>
               <ListRow
@@ -46,7 +48,7 @@ export function Sidebar() {
                 title={t(`navigation.${name}`)}
                 trailing={badge && <Badge label={String(badge.count)} tone="danger" />}
                 titleVariant={isSelected ? "rowTitle" : "body"}
-                leading={<Icon name={isSelected ? selectedIcon : icon} />}
+                leading={!hasLargeText && <Icon name={isSelected ? selectedIcon : icon} />}
                 isSelected={isSelected}
                 onPress={() => openDestination(path)}
               />

@@ -28,20 +28,26 @@ export function SplitView<T>({ getPath, renderList, renderDetail, emptyDetail }:
   // A slow deletion closes its pane late, when another row may be selected.
   const closeDetail = () => setSelected((current) => (current === selected ? null : current));
 
-  if (!hasDetailPane) return renderList({ selected: null, select: (selection) => router.push(getPath(selection)) });
+  const listSelection: ListSelection<T> = hasDetailPane
+    ? { selected, select: setSelected }
+    : { selected: null, select: (selection) => router.push(getPath(selection)) };
 
+  // The list has the same position in the tree at every width, so a rotation keeps its search, filter and scroll.
   return (
     <Row fill align="stretch">
-      <View style={styles.list}>{renderList({ selected, select: setSelected })}</View>
-      <DetailPaneContext value={closeDetail}>
-        <Column fill key={selected && getPath(selected)}>
-          {selected ? renderDetail(selected) : <Screen title="">{emptyDetail}</Screen>}
-        </Column>
-      </DetailPaneContext>
+      <View style={hasDetailPane ? styles.listPane : styles.list}>{renderList(listSelection)}</View>
+      {hasDetailPane && (
+        <DetailPaneContext value={closeDetail}>
+          <Column fill key={selected && getPath(selected)}>
+            {selected ? renderDetail(selected) : <Screen title="">{emptyDetail}</Screen>}
+          </Column>
+        </DetailPaneContext>
+      )}
     </Row>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  list: { width: 380, borderRightWidth: 1, borderColor: colors.divider },
+  list: { flex: 1 },
+  listPane: { width: 380, borderRightWidth: 1, borderColor: colors.divider },
 }));

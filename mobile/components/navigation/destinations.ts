@@ -12,6 +12,8 @@ interface Destination {
   selectedIcon: IconName;
   /** The route's name in the tab navigator. Destinations without one are listed under More. */
   tabRouteName?: string;
+  /** Other top-level paths whose screens belong to this destination. */
+  relatedPaths?: string[];
   permission?: Permission;
   /** The number of items that wait there, and what a screen reader says of them. */
   badge?: { count: number; description: string };
@@ -21,7 +23,14 @@ const DESTINATIONS: Destination[] = [
   { name: "today", path: "/", icon: "today-outline", selectedIcon: "today", tabRouteName: "index" },
   { name: "schedule", path: "/schedule", icon: "calendar-outline", selectedIcon: "calendar", tabRouteName: "schedule" },
   { name: "customers", path: "/customers", icon: "people-outline", selectedIcon: "people", tabRouteName: "customers" },
-  { name: "billing", path: "/billing", icon: "receipt-outline", selectedIcon: "receipt", tabRouteName: "billing" },
+  {
+    name: "billing",
+    path: "/billing",
+    icon: "receipt-outline",
+    selectedIcon: "receipt",
+    tabRouteName: "billing",
+    relatedPaths: ["/estimates", "/invoices", "/preview", "/quick-sale", "/unbilled"],
+  },
   { name: "jobs", path: "/jobs", icon: "construct-outline", selectedIcon: "construct" },
   { name: "bookings", path: "/bookings", icon: "mail-outline", selectedIcon: "mail", permission: "manage_bookings" },
   {

@@ -29,6 +29,16 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+export const MAX_FONT_SCALE = 2;
+
+/** Text that is already large grows less, so that an amount or a long word still fits on a line. */
+export const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  amount: 1.2,
+  title: 1.5,
+  header: 1.6,
+  heading: 1.8,
+};
+
 /** For the text inside an input's frame. The frame draws the focus ring. */
 export const inputText = {
   flex: 1,
