@@ -31,7 +31,7 @@ export function AuthLayout({ tagline, children }: { tagline: string; children: R
               {t("common.appName")}
             </Text>
           </Row>
-          <Text color="onPanelSecondary" style={styles.tagline}>
+          <Text color="onPanelSecondary" maxFontSizeMultiplier={1.3} style={styles.tagline}>
             {tagline}
           </Text>
         </Column>

@@ -20,7 +20,6 @@ import { PricingField } from "@/components/lineItems/PricingField";
 import { TotalBar } from "@/components/lineItems/Totals";
 import { Button } from "@/components/ui/Button";
 import { ChoiceGroup } from "@/components/ui/ChoiceGroup";
-import { Column } from "@/components/ui/Flex";
 import { ActionBar, Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import type { PaymentInput } from "@/lib/api/schema.generated";
@@ -40,23 +39,25 @@ function PaymentBar({ control, onSubmit }: PaymentBarProps) {
   // Clearing the phone number or e-mail address removes its method.
   const method = methods.includes(chosenMethod) ? chosenMethod : null;
   return (
-    <ActionBar>
-      <Column fill gap="sm">
+    <ActionBar
+      options={
         <ChoiceGroup
           layout="scroll"
           choices={methods.map((value) => ({ value, label: t(`payments.checkout.methods.${value}.name`) }))}
           value={method}
           onChange={setChosenMethod}
         />
-        <Button
-          label={t(`payments.checkout.methods.${chosenMethod}.action`)}
-          icon={METHOD_ICONS[chosenMethod]}
-          variant="primary"
-          disabled={method === null}
-          needsConnection
-          onPress={() => onSubmit(chosenMethod)}
-        />
-      </Column>
+      }
+    >
+      <Button
+        fill
+        label={t(`payments.checkout.methods.${chosenMethod}.action`)}
+        icon={METHOD_ICONS[chosenMethod]}
+        variant="primary"
+        disabled={method === null}
+        needsConnection
+        onPress={() => onSubmit(chosenMethod)}
+      />
     </ActionBar>
   );
 }

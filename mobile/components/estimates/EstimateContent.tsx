@@ -47,7 +47,9 @@ export function EstimateContent({ estimate }: { estimate: EstimateDetail }) {
       >
         {status !== "approved" && status !== "declined" && (
           <Text variant="secondary" color="onPanelSecondary">
-            {t("billing.validUntil", { date: formatDate(estimate.validUntil) })}
+            {t(status === "expired" ? "billing.wasValidUntil" : "billing.validUntil", {
+              date: formatDate(estimate.validUntil),
+            })}
           </Text>
         )}
       </SummaryPanel>

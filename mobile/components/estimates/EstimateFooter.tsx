@@ -7,6 +7,7 @@ import type { EstimateSheetName } from "@/components/estimates/EstimateSheet";
 import type { EstimateDetail } from "@/lib/api/schema.generated";
 import { getToday } from "@/lib/domain/dates";
 import { useFormatters } from "@/lib/hooks/useFormatters";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
 import { useCanTakeCards } from "@/lib/queries/cardPayments";
@@ -19,8 +20,12 @@ interface EstimateFooterProps {
 
 function ApprovedFooter({ estimate: { jobId, deposit }, onOpenSheet }: EstimateFooterProps) {
   const canTakeCard = useCanTakeCards() && !deposit?.pendingAttempt;
+  const { isCompact } = useLayout();
   const record = { label: t("billing.deposit.record"), onPress: () => onOpenSheet("recordDeposit") };
-  const takeCard = { label: t("billing.deposit.takeByCard"), onPress: () => onOpenSheet("cardDeposit") };
+  const takeCard = {
+    label: t(isCompact ? "payments.card.takeShort" : "billing.deposit.takeByCard"),
+    onPress: () => onOpenSheet("cardDeposit"),
+  };
   const openJob = jobId !== null && {
     label: t("documents.openJob"),
     needsConnection: false,

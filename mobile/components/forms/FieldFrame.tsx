@@ -43,7 +43,7 @@ export function FieldFrame({
 }: FieldLabelProps & { error?: string; children: ReactNode }) {
   return (
     <Column style={useInputStyles().frame}>
-      <Row justify="space-between" gap="md">
+      <Row justify="space-between" gap="md" wrap>
         <Text variant="label">
           {label}
           {isOptional && <Text variant="secondary"> {t("common.optional")}</Text>}

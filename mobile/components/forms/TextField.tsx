@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { type Action, useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { useColors } from "@/lib/theme/theme";
+import { MAX_FONT_SCALE } from "@/lib/theme/typography";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } satisfies TextInputProps;
 
@@ -65,7 +66,7 @@ export function TextField<Values extends FieldValues, Output>({
           onSubmitEditing={onSubmit ? submit : () => KeyboardController.setFocusTo("next")}
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={colors.secondaryText}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, kind === "multiline" && styles.multilineInput]}
           {...INPUT_PRESETS[kind]}
           {...inputProps}

@@ -3,16 +3,16 @@ import { router } from "expo-router";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { JobBadge } from "@/components/ui/StatusBadges";
+import { Text } from "@/components/ui/Text";
 import type { JobSummary } from "@/lib/api/schema.generated";
 import { useFormatters } from "@/lib/hooks/useFormatters";
-import { joinDetails } from "@/lib/i18n/formatters";
 
 export function JobRow({ job }: { job: JobSummary }) {
   const { formatDateTime } = useFormatters();
   return (
     <ListRow
       title={job.customer.name}
-      subtitle={joinDetails(job.title, job.start && formatDateTime(job.start))}
+      subtitle={job.title}
       trailing={
         <>
           <JobBadge job={job} />
@@ -20,6 +20,8 @@ export function JobRow({ job }: { job: JobSummary }) {
         </>
       }
       onPress={() => router.push(`/jobs/${job.id}`)}
-    />
+    >
+      {job.start ? <Text variant="secondary">{formatDateTime(job.start)}</Text> : null}
+    </ListRow>
   );
 }

@@ -55,7 +55,7 @@ export function TotalBar({ totalMinor }: { totalMinor: number }) {
         <Text variant="section" color="primary">
           {t("lineItems.total")}
         </Text>
-        <Text variant="amount" color="onPanel" maxFontSizeMultiplier={1.3} style={styles.barAmount}>
+        <Text variant="amount" color="onPanel" style={styles.barAmount}>
           {total}
         </Text>
       </Row>

@@ -8,8 +8,8 @@ import { TextButton } from "@/components/ui/TextButton";
 import { IconTile } from "@/components/ui/Tile";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useFormatters } from "@/lib/hooks/useFormatters";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
-import { joinDetails } from "@/lib/i18n/formatters";
 import { useResendMessage } from "@/lib/queries/messages";
 import { showToast } from "@/lib/store/toast";
 
@@ -17,6 +17,7 @@ export function MessageRow({ message }: { message: LoggedMessage }) {
   const { id, channel, status, failure, canResend } = message;
   const { formatDateTime } = useFormatters();
   const resendMessage = useResendMessage();
+  const { isCompact } = useLayout();
   const sheet = useDisclosure();
 
   async function resendAndClose() {
@@ -29,11 +30,16 @@ export function MessageRow({ message }: { message: LoggedMessage }) {
     <>
       <ActionRow
         title={describeMessage(message)}
-        subtitle={joinDetails(message.recipientName, formatDateTime(message.createdAt))}
-        leading={<IconTile icon={CHANNEL_ICONS[channel]} tone={status === "failed" ? "danger" : "accent"} size={32} />}
+        subtitle={message.recipientName}
+        leading={
+          !isCompact && (
+            <IconTile icon={CHANNEL_ICONS[channel]} tone={status === "failed" ? "danger" : "accent"} size={32} />
+          )
+        }
         action={canResend && <TextButton label={t("messages.resend")} needsConnection onPress={resendAndClose} />}
         onPress={sheet.open}
       >
+        <Text variant="secondary">{formatDateTime(message.createdAt)}</Text>
         {failure && (
           <Text variant="secondary" color="danger">
             {describeFailure(failure, channel)}

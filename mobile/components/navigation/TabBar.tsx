@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { t } from "@/lib/i18n";
+import { TAB_BAR_HEIGHT } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
 export function TabBar({ selectedRouteName }: { selectedRouteName: string | undefined }) {
@@ -48,7 +49,7 @@ export function TabBar({ selectedRouteName }: { selectedRouteName: string | unde
 
 const useStyles = createStyles((colors) => ({
   bar: { flexDirection: "row", backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.divider },
-  tab: { flex: 1, height: 58, alignItems: "center", justifyContent: "center", gap: 1 },
+  tab: { flex: 1, height: TAB_BAR_HEIGHT, alignItems: "center", justifyContent: "center", gap: 1 },
   indicator: { position: "absolute", top: -1, width: 28, height: 3, backgroundColor: colors.primary },
   badge: {
     position: "absolute",

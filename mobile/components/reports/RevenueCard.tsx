@@ -91,7 +91,9 @@ export function RevenueCard({ report, onIntervalChange }: RevenueCardProps) {
           {t("reports.revenue.title")}
         </Text>
         <Row justify="space-between" wrap>
-          <Text variant="amount">{formatMoney(report.revenueMinor)}</Text>
+          <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
+            {formatMoney(report.revenueMinor)}
+          </Text>
           {report.revenueChangePct !== null && <ChangeBadge changePct={report.revenueChangePct} />}
         </Row>
         <Row gap="sm">
@@ -112,6 +114,7 @@ export function RevenueCard({ report, onIntervalChange }: RevenueCardProps) {
 }
 
 const useStyles = createStyles((colors) => ({
+  amount: { flexShrink: 1 },
   previousSwatch: { width: 10, height: 10, backgroundColor: colors.outline },
   readout: { paddingVertical: spacing.xs, backgroundColor: colors.background },
 }));

@@ -17,7 +17,7 @@ import { createStyles } from "@/lib/theme/theme";
 
 const PLOT_HEIGHT = 140;
 const MIN_COLUMN_WIDTH = 6;
-const MIN_LABEL_WIDTH = 42;
+const MIN_LABEL_WIDTH = 46;
 const MIN_SPANNING_LABEL_WIDTH = 52;
 const LABEL_HEIGHT = 16;
 

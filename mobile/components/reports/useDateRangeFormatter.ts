@@ -10,12 +10,17 @@ export function formatMonthAndDay(date: CalendarDate): string {
   return format(parseISO(date), getPhoneLocale().country === "US" ? "MMM d" : "d MMM");
 }
 
-/** Returns a function that gives "Nov 3 – Dec 6, 2026", or one date for a single day. */
+function formatDateWithYear(date: CalendarDate): string {
+  return format(parseISO(date), getPhoneLocale().country === "US" ? "MMM d, yyyy" : "d MMM yyyy");
+}
+
+/** Returns a function that gives "Nov 3 – Dec 6, 2026", "Dec 7, 2026 – Jan 9, 2027", or one date for a single day. */
 export function useDateRangeFormatter(): (range: DateRange) => string {
   const { formatDate } = useFormatters();
   return ({ fromDate, toDate }) => {
     if (fromDate === toDate) return formatDate(fromDate);
-    const formatStart = isSameYear(parseISO(fromDate), parseISO(toDate)) ? formatMonthAndDay : formatDate;
-    return `${formatStart(fromDate)} – ${formatDate(toDate)}`;
+    return isSameYear(parseISO(fromDate), parseISO(toDate))
+      ? `${formatMonthAndDay(fromDate)} – ${formatDate(toDate)}`
+      : `${formatDateWithYear(fromDate)} – ${formatDateWithYear(toDate)}`;
   };
 }

@@ -15,7 +15,7 @@ import { useLayout } from "@/lib/hooks/useLayout";
 import { useNow } from "@/lib/hooks/useNow";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
-import { spacing } from "@/lib/theme/metrics";
+import { spacing, wholeRow } from "@/lib/theme/metrics";
 
 // On a phone, the map's toggle is in the header.
 const PHONE_VIEWS = ["day", "week", "list"] as const;
@@ -42,9 +42,15 @@ function WeekNavigation({ selection, onSelect }: SelectionProps) {
 
 function WeekStrip({ workweeks, selection, onSelect }: ToolbarProps) {
   const { weekStripRef } = useDragController();
+  const { isCompact } = useLayout();
   const today = useFormatters().toBusinessDate(useNow());
   return (
-    <View ref={weekStripRef} role="radiogroup" testID="week-strip" style={styles.strip}>
+    <View
+      ref={weekStripRef}
+      role="radiogroup"
+      testID="week-strip"
+      style={[styles.strip, isCompact && styles.compactStrip]}
+    >
       {listWeekDates(selection.date).map((date) => (
         <DayButton
           key={date}
@@ -77,12 +83,12 @@ function AssigneeFilter({ workweeks, selection, onSelect }: ToolbarProps) {
 
 export function ScheduleToolbar(props: ToolbarProps) {
   const { workweeks, selection, onSelect } = props;
-  const { hasSidebar, isCompact } = useLayout();
+  const { hasSidebar, hasLargeText } = useLayout();
   const views = hasSidebar ? TABLET_VIEWS : PHONE_VIEWS;
   return (
-    <Column gap="sm" style={[styles.toolbar, isCompact && styles.compactToolbar]}>
-      <Row justify="space-between">
-        <Column fill style={styles.views}>
+    <Column gap="sm" style={styles.toolbar}>
+      <Row justify={hasLargeText ? "center" : "space-between"} wrap={hasLargeText}>
+        <Column style={hasLargeText ? wholeRow : styles.views}>
           <ChoiceGroup
             choices={views.map((value) => ({ value, label: t(`schedule.views.${value}`) }))}
             value={selection.view}
@@ -99,9 +105,9 @@ export function ScheduleToolbar(props: ToolbarProps) {
 
 const styles = StyleSheet.create({
   toolbar: { overflow: "hidden", paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  // Leaves seven days of 44 points on a 320-point screen.
-  compactToolbar: { paddingHorizontal: 6 },
-  views: { maxWidth: 400 },
-  navigation: { marginRight: -6 },
+  views: { flex: 1, maxWidth: 400 },
+  navigation: { marginRight: -spacing.md },
   strip: { flexDirection: "row" },
+  // Leaves seven days of 44 points on a 320-point screen.
+  compactStrip: { marginHorizontal: -10 },
 });

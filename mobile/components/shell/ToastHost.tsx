@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Flex";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { dismissToast, useToast } from "@/lib/store/toast";
 import { FLOATING_SHADOW, spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
@@ -19,6 +20,7 @@ const MIN_BOTTOM_OFFSET = 72;
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useLayout();
   const { toast, footers, openSheetCount } = useToast();
 
   useEffect(() => {
@@ -45,8 +47,8 @@ export function ToastHost() {
       enabled={!isAtTop}
       style={[styles.host, isAtTop ? { top: insets.top + spacing.xs } : { bottom }]}
     >
-      <View role="status" style={styles.toast}>
-        <Row fill gap="md" style={styles.message}>
+      <View role="status" style={[styles.toast, hasLargeText && styles.stackedToast]}>
+        <Row fill={!hasLargeText} gap="md" style={styles.message}>
           <Icon name={isError ? "alert-circle" : "checkmark-circle"} color={isError ? "onPanelDanger" : "primary"} />
           <Text color="onPanel" style={styles.text}>
             {message}
@@ -74,6 +76,7 @@ const useStyles = createStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
     pointerEvents: "box-none",
   },
+  stackedToast: { flexDirection: "column", alignItems: "stretch" },
   message: { pointerEvents: "none" },
   text: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { IconTile } from "@/components/ui/Tile";
 import type { InvitationDetail, InvitationStatus } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
 import { useFormatters } from "@/lib/hooks/useFormatters";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 import { useResendInvitation, useRevokeInvitation } from "@/lib/queries/invitations";
@@ -23,6 +24,7 @@ export function InvitationRow({ invitation }: { invitation: InvitationDetail }) 
   const { formatDate, toBusinessDate } = useFormatters();
   const resendInvitation = useResendInvitation();
   const revokeInvitation = useRevokeInvitation();
+  const { isCompact } = useLayout();
   const menu = useDisclosure();
   const validity =
     status === "sent" && t("staff.invitation.validUntil", { date: formatDate(toBusinessDate(expiresAt)) });
@@ -32,7 +34,7 @@ export function InvitationRow({ invitation }: { invitation: InvitationDetail }) 
       <ListRow
         title={email}
         subtitle={joinDetails(t(`statuses.role.${role}`), validity)}
-        leading={<IconTile icon="mail-outline" tone="neutral" />}
+        leading={!isCompact && <IconTile icon="mail-outline" tone="neutral" />}
         trailing={<Badge label={t(`staff.invitation.statuses.${status}`)} tone={INVITATION_TONES[status]} />}
         onPress={menu.open}
       />

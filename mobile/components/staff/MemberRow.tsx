@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Avatar } from "@/components/ui/Tile";
 import type { MemberDetail } from "@/lib/api/schema.generated";
 import { useDisclosure } from "@/lib/hooks/useDisclosure";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/queries/account";
 
@@ -15,12 +16,13 @@ import { useAccount } from "@/lib/queries/account";
 export function MemberRow({ member }: { member: MemberDetail }) {
   const { name, email, role } = member;
   const isCurrentMember = useAccount().member.id === member.id;
+  const { isCompact } = useLayout();
   const sheet = useDisclosure();
   return (
     <>
       <ListRow
         title={isCurrentMember ? t("staff.you", { name }) : name}
-        leading={<Avatar name={name} />}
+        leading={!isCompact && <Avatar name={name} />}
         trailing={<Badge label={t(`statuses.role.${role}`)} tone={ROLE_TONES[role]} />}
         onPress={isCurrentMember ? () => router.push("/account") : sheet.open}
       >

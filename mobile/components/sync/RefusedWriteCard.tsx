@@ -35,7 +35,7 @@ export function RefusedWriteCard({ write }: { write: QueuedWrite }) {
       <Column gap="md" style={styles.details}>
         <Text color="danger">{describeRefusal(refusal)}</Text>
         {change.kind === "notes" && change.notes ? <QuotedNotes text={change.notes} /> : null}
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" wrap>
           <Button
             fill
             label={t("sync.discard.action")}

@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useConnectivity } from "@/lib/api/connectivity";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { useWriteQueue } from "@/lib/offline/writeQueue";
 import { AccountContext } from "@/lib/queries/account";
@@ -41,6 +42,7 @@ function useSyncNotice(): { message: string; tone: Tone; icon: IconName } | null
 function SyncNotice() {
   const colors = useColors();
   const notice = useSyncNotice();
+  const { isCompact } = useLayout();
   const isMember = use(AccountContext) !== null;
   if (!notice) return null;
 
@@ -58,7 +60,7 @@ function SyncNotice() {
   return (
     <Touchable style={style} onPress={() => router.push("/sync")}>
       {content}
-      <Icon name="chevron-forward" size={16} color={tone} />
+      {!isCompact && <Icon name="chevron-forward" size={16} color={tone} />}
     </Touchable>
   );
 }

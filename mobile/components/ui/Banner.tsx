@@ -4,6 +4,7 @@ import { Column, Row } from "@/components/ui/Flex";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextButton, type TextButtonProps } from "@/components/ui/TextButton";
+import { useLayout } from "@/lib/hooks/useLayout";
 import type { Tone } from "@/lib/theme/colors";
 import { spacing } from "@/lib/theme/metrics";
 import { useColors } from "@/lib/theme/theme";
@@ -17,13 +18,16 @@ interface BannerProps {
 
 export function Banner({ message, tone, icon = "alert-circle-outline", action }: BannerProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
+  const { hasLargeText } = useLayout();
+  const button = action && <TextButton color={tone} {...action} />;
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor }]} aria-live="polite">
       <Icon name={icon} color={tone} />
-      <Column fill>
+      <Column fill gap="md">
         <Text color={tone}>{message}</Text>
+        {hasLargeText && button && <Row>{button}</Row>}
       </Column>
-      {action && <TextButton color={tone} {...action} />}
+      {!hasLargeText && button}
     </Row>
   );
 }

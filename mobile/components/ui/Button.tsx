@@ -13,6 +13,8 @@ import { CONTROL_HEIGHT, halfRow, spacing, wholeRow } from "@/lib/theme/metrics"
 import { createStyles, useColors } from "@/lib/theme/theme";
 
 const MAX_HALF_ROW_FONT_SCALE = 1.4;
+/** A longer label and its icon do not fit in half the width of a 360-point phone. */
+const MAX_LABEL_LENGTH_WITH_ICON = 15;
 
 const LABEL_COLORS = {
   primary: "onPrimary",
@@ -38,12 +40,13 @@ interface ButtonProps {
 export function Button({ label, onPress, variant = "secondary", icon, disabled, needsConnection, fill }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
-  const { isCompact, fontScale } = useLayout();
+  const { isCompact, hasSidebar, fontScale } = useLayout();
   const { run, isPending } = useAction(onPress);
   const lacksConnection = !useIsOnline() && needsConnection;
   const isDisabled = disabled || lacksConnection;
   const color = isDisabled ? "neutral" : LABEL_COLORS[variant];
   const fillStyle = [styles.fill, fontScale > MAX_HALF_ROW_FONT_SCALE ? wholeRow : halfRow];
+  const hasRoomForIcon = !fill || (!isCompact && (hasSidebar || label.length <= MAX_LABEL_LENGTH_WITH_ICON));
 
   return (
     <Touchable
@@ -53,7 +56,7 @@ export function Button({ label, onPress, variant = "secondary", icon, disabled, 
       style={[styles.button, isDisabled ? styles.disabled : styles[variant], fill && fillStyle]}
     >
       {isPending && <ActivityIndicator size={18} color={colors[color]} aria-hidden />}
-      {icon && !isPending && !(fill && isCompact) && <Icon name={icon} color={color} />}
+      {icon && !isPending && hasRoomForIcon && <Icon name={icon} color={color} />}
       <Column style={styles.labels}>
         <Text variant="rowTitle" color={color} align="center">
           {label}

@@ -2,6 +2,7 @@ import type { ViewStyle } from "react-native";
 
 import { Chip, ChipScroller } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Flex";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { halfRow, spacing } from "@/lib/theme/metrics";
 
 const CHIP_STYLES_BY_LAYOUT = {
@@ -20,11 +21,18 @@ export interface ChoiceGroupProps<T> {
   choices: Choice<T>[];
   value: T | null;
   onChange: (value: T) => void;
-  /** `segmented` is one line of equal widths, and `grid` is two equal columns. */
+  /** `segmented` is one line of equal widths, and `grid` is two equal columns. With large text, both wrap. */
   layout?: keyof typeof CHIP_STYLES_BY_LAYOUT;
 }
 
-export function ChoiceGroup<T>({ choices, value, onChange, layout = "segmented" }: ChoiceGroupProps<T>) {
+export function ChoiceGroup<T>({
+  choices,
+  value,
+  onChange,
+  layout: preferredLayout = "segmented",
+}: ChoiceGroupProps<T>) {
+  const { hasLargeText } = useLayout();
+  const layout = hasLargeText && preferredLayout !== "scroll" ? "wrap" : preferredLayout;
   const chips = choices.map((choice, index) => (
     <Chip
       key={index}

@@ -52,7 +52,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
-  const { isCompact, fontScale } = useLayout();
+  const { isCompact, hasLargeText, fontScale } = useLayout();
   const { run, isPending } = useAction(onPress);
   const lacksConnection = !useIsOnline() && needsConnection;
   const isDisabled = disabled || lacksConnection;
@@ -70,7 +70,7 @@ export function ListRow({
           {secondaryText ? <Text variant="secondary">{secondaryText}</Text> : null}
           {children}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {trailing ? <View style={hasLargeText ? styles.inlineTrailing : styles.trailing}>{trailing}</View> : null}
       </Row>
       {isPending && <ActivityIndicator size={18} aria-hidden />}
       {hasChevron && hasRoomForChevron && !isPending && <Icon name="chevron-forward" size={18} color="secondaryText" />}
@@ -120,4 +120,5 @@ const useStyles = createStyles((colors) => ({
   body: { columnGap: spacing.md, rowGap: spacing.xs },
   text: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: "flex-end", gap: 2, maxWidth: "100%" },
+  inlineTrailing: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, maxWidth: "100%" },
 }));

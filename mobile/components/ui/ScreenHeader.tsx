@@ -41,7 +41,7 @@ export function ScreenHeader({ title, isRoot, actions }: ScreenHeaderProps) {
           variant="header"
           color="onPanel"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={isRoot ? 1 : 2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
@@ -55,7 +55,8 @@ export function ScreenHeader({ title, isRoot, actions }: ScreenHeaderProps) {
 
 const useStyles = createStyles((colors) => ({
   header: { backgroundColor: colors.panel },
-  bar: { height: HEADER_HEIGHT, paddingHorizontal: 6 },
+  bar: { minHeight: HEADER_HEIGHT, padding: 6 },
   mark: { width: MIN_TOUCH_SIZE, alignItems: "center" },
-  title: { flex: 1, paddingHorizontal: spacing.sm },
+  // Two lines are as high as the buttons beside them.
+  title: { flex: 1, paddingHorizontal: spacing.sm, lineHeight: MIN_TOUCH_SIZE / 2 },
 }));

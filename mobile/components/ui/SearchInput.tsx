@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { t } from "@/lib/i18n";
 import { CONTROL_HEIGHT, spacing } from "@/lib/theme/metrics";
 import { createStyles, useColors } from "@/lib/theme/theme";
-import { inputText } from "@/lib/theme/typography";
+import { inputText, MAX_FONT_SCALE } from "@/lib/theme/typography";
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -28,6 +28,7 @@ export function SearchInput(props: SearchInputProps) {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={useColors().secondaryText}
         style={styles.input}
         {...props}
@@ -52,5 +53,5 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  input: { ...inputText, alignSelf: "stretch", color: colors.text },
+  input: { ...inputText, alignSelf: "stretch", marginRight: spacing.xs, color: colors.text },
 }));

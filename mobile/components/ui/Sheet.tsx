@@ -58,7 +58,7 @@ export function Sheet({ title, onClose, layout = "form", footer, children }: She
             style={[styles.sheet, layout === "list" && styles.tallSheet, { paddingBottom: bottomInset }]}
           >
             <Row style={styles.header}>
-              <Column fill>
+              <Column fill style={styles.title}>
                 <Text variant="header" role="heading" numberOfLines={2}>
                   {title}
                 </Text>
@@ -97,6 +97,7 @@ const useStyles = createStyles((colors) => ({
   },
   tallSheet: { height: 680 },
   header: { paddingLeft: spacing.lg, padding: 6, borderBottomWidth: 1, borderColor: colors.divider },
+  title: { paddingVertical: spacing.sm },
   form: { gap: spacing.lg, padding: spacing.lg },
   rows: { paddingVertical: spacing.sm },
   list: { flex: 1, backgroundColor: colors.background },

@@ -40,8 +40,8 @@ function StatTile({ stat, isStacked }: { stat: Stat; isStacked: boolean }) {
 
 /** Two equal columns, or one if a value would not fit in half the width. */
 export function StatTiles({ stats }: { stats: Stat[] }) {
-  const { fontScale } = useLayout();
-  const isStacked = stats.some(({ value }) => value.length * fontScale > MAX_HALF_ROW_VALUE_LENGTH);
+  const { hasLargeText, fontScale } = useLayout();
+  const isStacked = hasLargeText || stats.some(({ value }) => value.length * fontScale > MAX_HALF_ROW_VALUE_LENGTH);
   return (
     <Row gap="sm" align="stretch" wrap>
       {stats.map((stat) => (

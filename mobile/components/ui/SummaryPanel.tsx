@@ -2,10 +2,12 @@ import type { ReactNode } from "react";
 
 import { Column, Row } from "@/components/ui/Flex";
 import { Text } from "@/components/ui/Text";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { spacing } from "@/lib/theme/metrics";
 import { createStyles } from "@/lib/theme/theme";
 
-const MAX_LARGE_AMOUNT_LENGTH = 12;
+const MAX_LARGE_AMOUNT_LENGTH = 15;
+const MAX_COMPACT_LARGE_AMOUNT_LENGTH = 12;
 
 interface SummaryPanelProps {
   label: string;
@@ -17,6 +19,7 @@ interface SummaryPanelProps {
 
 /** The navy panel that leads a screen with its most important fact. */
 export function SummaryPanel({ label, amount, badge, detail, children }: SummaryPanelProps) {
+  const maxLargeLength = useLayout().isCompact ? MAX_COMPACT_LARGE_AMOUNT_LENGTH : MAX_LARGE_AMOUNT_LENGTH;
   return (
     <Column style={useStyles().panel}>
       <Row justify="space-between" gap="sm" wrap>
@@ -27,7 +30,7 @@ export function SummaryPanel({ label, amount, badge, detail, children }: Summary
       </Row>
       {amount ? (
         <Text
-          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? "title" : "amount"}
+          variant={amount.length > maxLargeLength ? "title" : "amount"}
           color="onPanel"
           numberOfLines={1}
           adjustsFontSizeToFit

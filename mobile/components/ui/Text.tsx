@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 
 import type { ColorName } from "@/lib/theme/colors";
 import { useColors } from "@/lib/theme/theme";
-import { type TextVariant, textVariants } from "@/lib/theme/typography";
+import { MAX_FONT_SCALE, MAX_FONT_SCALES_BY_VARIANT, type TextVariant, textVariants } from "@/lib/theme/typography";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,7 +15,7 @@ export function Text({ variant = "body", color, align, style, ...props }: TextPr
   const defaultColor = variant === "secondary" || variant === "section" ? "secondaryText" : "text";
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[textVariants[variant], { color: colors[color ?? defaultColor], textAlign: align }, style]}
       {...props}
     />

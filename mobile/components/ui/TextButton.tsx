@@ -4,10 +4,12 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { type Action, useAction } from "@/lib/hooks/useAction";
 import { useIsOnline } from "@/lib/hooks/useIsOnline";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
 import { joinDetails } from "@/lib/i18n/formatters";
 import type { ColorName } from "@/lib/theme/colors";
 import { MIN_TOUCH_SIZE, spacing } from "@/lib/theme/metrics";
+import { textVariants } from "@/lib/theme/typography";
 
 export interface TextButtonProps {
   label: string;
@@ -20,8 +22,16 @@ export interface TextButtonProps {
 export function TextButton({ label, onPress, color = "accent", needsConnection }: TextButtonProps) {
   const { run, isPending } = useAction(onPress);
   const lacksConnection = !useIsOnline() && needsConnection;
+  const { fontScale } = useLayout();
+  // The negative margins keep the touch target from moving the text out of line with its neighbors.
+  const marginVertical = (textVariants.label.lineHeight * fontScale - MIN_TOUCH_SIZE) / 2;
   return (
-    <Touchable onPress={run} disabled={lacksConnection} aria-busy={isPending} style={styles.button}>
+    <Touchable
+      onPress={run}
+      disabled={lacksConnection}
+      aria-busy={isPending}
+      style={[styles.button, { marginVertical }]}
+    >
       <Text variant="label" color={lacksConnection || isPending ? "secondaryText" : color}>
         {joinDetails(label, lacksConnection && t("common.needsConnection"))}
       </Text>
@@ -30,7 +40,6 @@ export function TextButton({ label, onPress, color = "accent", needsConnection }
 }
 
 const styles = StyleSheet.create({
-  // The negative margins keep the touch target from moving the text out of line with its neighbors.
   button: {
     justifyContent: "center",
     alignItems: "flex-end",
@@ -38,7 +47,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.sm,
     marginHorizontal: -spacing.sm,
-    marginVertical: -13,
     zIndex: 1,
   },
 });

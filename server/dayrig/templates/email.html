@@ -29,7 +29,7 @@
         <p dir="auto" style="margin:0 0 12px">{{ paragraph }}</p>
         {% endfor %}
         {% if content.action_url %}
-        <a href="{{ content.action_url }}" style="display:inline-block;margin-top:12px;padding:13px 28px;background:{{ brand_color }};color:{{ brand_text_color }};font-weight:600;text-decoration:none">{{ content.action_label }}</a>
+        <a href="{{ content.action_url }}" style="display:inline-block;margin-top:12px;padding:13px 20px;text-align:center;background:{{ brand_color }};color:{{ brand_text_color }};font-weight:600;text-decoration:none">{{ content.action_label }}</a>
         {% endif %}
       </td>
     </tr>

@@ -18,10 +18,10 @@ export function ColumnHeader({ title, workdays, isToday, onPress }: ColumnHeader
   const bookedHours = formatBookedHours(workdays);
   return (
     <Touchable aria-label={joinDetails(title, bookedHours)} onPress={onPress} style={styles.header}>
-      <Text variant="caption" color={isToday ? "accent" : "text"} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color={isToday ? "accent" : "text"} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {title}
       </Text>
-      <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {bookedHours}
       </Text>
     </Touchable>

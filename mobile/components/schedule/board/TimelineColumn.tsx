@@ -53,5 +53,5 @@ export const TimelineColumn = memo(function TimelineColumn(props: TimelineColumn
 const styles = StyleSheet.create({
   // Leaves room for a block that starts just before midnight.
   column: { paddingBottom: spacing.xl },
-  block: { position: "absolute", paddingLeft: 2, paddingRight: 1 },
+  block: { position: "absolute", paddingLeft: 2, paddingRight: 2 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { TimelineBoard } from "@/components/schedule/board/board";
 import { BoardFrame } from "@/components/schedule/board/BoardFrame";
 import { ColumnHeader } from "@/components/schedule/board/ColumnHeader";
+import { NowLine } from "@/components/schedule/board/NowLine";
 import { TimelineColumn } from "@/components/schedule/board/TimelineColumn";
 import { formatDateParts } from "@/components/schedule/labels";
 import type { SelectionProps } from "@/components/schedule/selection";
@@ -35,6 +36,7 @@ export function TimelineView({ board, selection, onSelect }: SelectionProps & { 
   const { hasSidebar } = useLayout();
   const today = getToday(useAccount().business.timeZone);
   const { hourHeight } = board.layout;
+  const currentDay = board.workdays.find(({ day }) => day.date === today)?.day;
   const isWeek = board.kind === "assigneeWeek";
   const weekDetail = hasSidebar ? "time" : "none";
   const dayDetail = board.workdays.length === 1 ? "all" : "title";
@@ -66,17 +68,22 @@ export function TimelineView({ board, selection, onSelect }: SelectionProps & { 
           onPress={() => openColumn(workday)}
         />
       ))}
-      gutter={hourLabels.map((label, hour) => (
-        <Text
-          key={hour}
-          variant="secondary"
-          allowFontScaling={false}
-          aria-hidden
-          style={[styles.hour, { top: Math.max(0, hour * hourHeight - 9) }]}
-        >
-          {label}
-        </Text>
-      ))}
+      gutter={
+        <>
+          {hourLabels.map((label, hour) => (
+            <Text
+              key={hour}
+              variant="secondary"
+              allowFontScaling={false}
+              aria-hidden
+              style={[styles.hour, { top: Math.max(0, hour * hourHeight - 9) }]}
+            >
+              {label}
+            </Text>
+          ))}
+          {currentDay && <NowLine day={currentDay} hourHeight={hourHeight} shape="marker" />}
+        </>
+      }
     >
       {board.workdays.map((workday, index) => (
         <TimelineColumn
@@ -92,4 +99,4 @@ export function TimelineView({ board, selection, onSelect }: SelectionProps & { 
   );
 }
 
-const styles = StyleSheet.create({ hour: { position: "absolute", right: 6, fontSize: 12 } });
+const styles = StyleSheet.create({ hour: { position: "absolute", right: 7, fontSize: 12 } });

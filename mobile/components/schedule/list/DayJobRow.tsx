@@ -8,8 +8,8 @@ import { JobBadge } from "@/components/ui/StatusBadges";
 import { Text } from "@/components/ui/Text";
 import { getEndMs } from "@/lib/domain/schedule";
 import { useFormatters } from "@/lib/hooks/useFormatters";
+import { useLayout } from "@/lib/hooks/useLayout";
 import { t } from "@/lib/i18n";
-import { joinDetails } from "@/lib/i18n/formatters";
 import type { ScheduledJob } from "@/lib/queries/schedule";
 import { spacing } from "@/lib/theme/metrics";
 
@@ -22,22 +22,33 @@ export interface DayJobRowProps {
 
 export function DayJobRow({ job, previousStart, onLongPress }: DayJobRowProps) {
   const { formatTime } = useFormatters();
+  const { isCompact } = useLayout();
+  const times = { start: formatTime(job.start), end: formatTime(getEndMs(job)) };
+  const timeColor = previousStart ? "accent" : "text";
   return (
     <ListRow
       title={job.customer.name}
-      subtitle={joinDetails(job.title, job.address?.line)}
+      subtitle={job.title}
       leading={
-        <Column style={styles.times}>
-          <Text variant="rowAmount" color={previousStart ? "accent" : "text"}>
-            {formatTime(job.start)}
-          </Text>
-          <Text variant="secondary">{formatTime(getEndMs(job))}</Text>
-        </Column>
+        !isCompact && (
+          <Column style={styles.times}>
+            <Text variant="rowAmount" color={timeColor}>
+              {times.start}
+            </Text>
+            <Text variant="secondary">{times.end}</Text>
+          </Column>
+        )
       }
       onPress={() => router.push(`/jobs/${job.id}`)}
       onLongPress={onLongPress}
     >
-      <Row style={styles.badge}>
+      {job.address && <Text variant="secondary">{job.address.line}</Text>}
+      <Row gap="sm" wrap style={styles.status}>
+        {isCompact && (
+          <Text variant="label" color={timeColor}>
+            {t("schedule.timeRange", times)}
+          </Text>
+        )}
         {previousStart ? (
           <Badge label={t("schedule.reorder.previousTime", { time: formatTime(previousStart) })} tone="accent" />
         ) : (
@@ -50,5 +61,5 @@ export function DayJobRow({ job, previousStart, onLongPress }: DayJobRowProps) {
 
 const styles = StyleSheet.create({
   times: { minWidth: 80, alignSelf: "flex-start" },
-  badge: { paddingTop: spacing.xs },
+  status: { paddingTop: spacing.xs },
 });
