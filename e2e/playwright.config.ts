@@ -27,7 +27,7 @@ export default defineConfig({
   globalSetup: "./support/buildPreview.ts",
   projects: [
     { name: "flows", testDir: "flows" },
-    { name: "screenshots", testDir: "screenshots", timeout: 300_000 },
+    { name: "screenshots", testDir: "screenshots", timeout: 300_000, fullyParallel: true, retries: 0 },
   ],
   use: {
     baseURL: PREVIEW_URL,

@@ -13,6 +13,33 @@ test("invoices", async ({ app, page }) => {
   await captureScreen(page, "billing/record-payment");
 });
 
+test("estimates", async ({ app, page }) => {
+  await app.open(await signInDemoUser("owner"), "/billing");
+  await app.tap("Estimates", "radio");
+  await expect(app.findText("Approved")).toBeVisible();
+  await captureScreen(page, "billing/estimates");
+  await app.tap(/Corner Café/);
+  await app.tap("More actions");
+  await captureScreen(page, "billing/estimate-menu");
+});
+
+test("invoice editor", async ({ app, page, owner }) => {
+  await app.open(owner, "/invoices/new");
+  await app.tap("New customer");
+  await captureScreen(page, "billing/new-customer");
+
+  await page.goto(`/invoices/${(await owner.createInvoice()).id}`);
+  await expect(app.findControl("Send")).toBeVisible();
+  await captureScreen(page, "billing/invoice-draft");
+  await app.tap("Edit");
+  await captureScreen(page, "billing/invoice-editor");
+  for (const [title, name] of Object.entries({ Discount: "discount", "Due date": "due-date", Note: "note" })) {
+    await app.tap(new RegExp(`^${title}`));
+    await captureScreen(page, `billing/${name}`);
+    await app.tap("Close");
+  }
+});
+
 test("estimate editor", async ({ app, page }) => {
   await app.open(await signInDemoUser("owner"), "/estimates/new");
   await expect(app.findText("City Library")).toBeVisible();

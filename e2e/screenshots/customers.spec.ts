@@ -18,3 +18,9 @@ test("customers", async ({ app, page }) => {
   await app.tap("Back");
   await captureScreen(page, "customers/form-discard");
 });
+
+test("new customer", async ({ app, page, owner }) => {
+  await app.open(owner, "/customers/new");
+  await expect(app.findControl("Save customer")).toBeVisible();
+  await captureScreen(page, "customers/form");
+});

@@ -26,6 +26,9 @@ test("sign-up and business setup", async ({ app, page }) => {
   await app.fillField("Business name", "Green Acres Lawn Care");
   await app.tap("Green", "radio");
   await captureScreen(page, "entry/setup");
+  await app.tap("More actions");
+  await captureScreen(page, "entry/setup-menu");
+  await app.tap("Close");
   await app.tap("Lawn care", "radio");
   await app.findControl("Add service").scrollIntoViewIfNeeded();
   await captureScreen(page, "entry/setup-trade");

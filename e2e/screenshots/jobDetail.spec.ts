@@ -68,6 +68,8 @@ test("notes, photos and a signature, offline", async ({ app, page, context, owne
   await expect(app.findText("Waiting to sync")).toBeHidden();
   await app.tap("Photo 2 of 2");
   await captureScreen(page, "job/photo-viewer");
+  await app.tap("More actions");
+  await captureScreen(page, "job/photo-menu");
 });
 
 test("failed text, unscheduled and cancelled", async ({ app, page, owner }) => {

@@ -23,4 +23,7 @@ test("setting a pin", async ({ app, page, owner }) => {
   await app.tap("Set pin");
   await app.tap("Map", "img");
   await captureScreen(page, "map/set-pin");
+  await app.tap("Use my location");
+  await expect(app.findText("Location is off for Dayrig")).toBeVisible();
+  await captureScreen(page, "map/permission-denied");
 });

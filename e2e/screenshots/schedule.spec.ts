@@ -1,10 +1,8 @@
-import { join } from "node:path";
-
 import type { TestUser } from "../../dev/testApi";
 import { bookJob, SCHEDULE_PATH, TEST_DATE, toStart } from "../../dev/testSchedule";
 import { expect, signInDemoUser, test } from "../support/fixtures";
 import { dragBy, startDrag } from "../support/schedule";
-import { captureScreen, OUTPUT_DIRECTORY } from "../support/screenshots";
+import { captureScreen, saveScreenshot } from "../support/screenshots";
 
 const LONG_NAME = "The Greater Springfield Homeowners and Residents Association";
 
@@ -49,7 +47,7 @@ test("schedule drag", async ({ app, page, owner }) => {
   await app.open(owner, SCHEDULE_PATH);
   await dragBy(app.findControl(/^Pine Motel/), { x: 136, y: -10 });
   // captureScreen moves the pointer and resizes the page, and either would disturb the drag.
-  await page.screenshot({ path: join(OUTPUT_DIRECTORY, "schedule/drag.light-390.png") });
+  await saveScreenshot(page, "schedule/drag", "light");
   await page.mouse.up();
   await expect(app.findControl("Book anyway")).toBeVisible();
   await captureScreen(page, "schedule/overlap");
@@ -111,6 +109,14 @@ test("move a day", async ({ app, page, owner }) => {
   await page.reload();
   await expect(app.findText("Nothing to move")).toBeVisible();
   await captureScreen(page, "schedule/move-day-empty");
+});
+
+test("job address", async ({ app, page, owner }) => {
+  const addresses = [{ line: "418 Maple Street" }, { line: "22 Quay Road" }];
+  const job = await owner.createJob({ customerId: (await owner.createCustomer({ addresses })).id });
+  await app.open(owner, `/jobs/${job.id}/edit`);
+  await app.tap(/^Address:/);
+  await captureScreen(page, "job-form/address");
 });
 
 test("job form", async ({ app, page, owner }) => {

@@ -14,6 +14,9 @@ test("settings hub", async ({ app, page }) => {
   await app.tap("Back");
   await app.tap(/Service catalog/);
   await captureScreen(page, "settings/catalog");
+  await app.tap(/^Call-out fee/);
+  await captureScreen(page, "settings/catalog-item");
+  await app.tap("Close");
   await app.tap("Back");
   await app.tap(/Document numbers/);
   await captureScreen(page, "settings/numbers");
@@ -25,6 +28,12 @@ test("settings hub", async ({ app, page }) => {
   await captureScreen(page, "settings/hub-end");
   await app.tap(/Delete business/);
   await captureScreen(page, "settings/delete");
+});
+
+test("empty catalog", async ({ app, page, owner }) => {
+  await app.open(owner, "/settings/catalog");
+  await expect(app.findText("No services yet")).toBeVisible();
+  await captureScreen(page, "settings/catalog-empty");
 });
 
 test("staff", async ({ app, page, owner }) => {

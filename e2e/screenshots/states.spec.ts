@@ -56,8 +56,6 @@ function interceptDataRequests(page: Page, handler: (route: Route) => unknown) {
   return page.route(/\/api\/v1\/(?!me$)/, handler);
 }
 
-test.describe.configure({ mode: "parallel" });
-
 for (const [name, path] of Object.entries(PATHS_BY_NAME)) {
   test(`${name}: loading, offline and error`, async ({ app, page }) => {
     const setNetworkState = await controlNetwork(page);
@@ -96,3 +94,13 @@ for (const name of ["reports", "settings", "bookings", "unbilled"]) {
     await captureScreen(page, `error/${name}-not-allowed`);
   });
 }
+
+test("a screen that throws while rendering", async ({ app, page, owner }) => {
+  const invoice = await owner.createInvoice();
+  await page.route(`**/api/v1/invoices/${invoice.id}`, (route) =>
+    route.fulfill({ json: { ...invoice, lineItems: null } }),
+  );
+  await app.open(owner, `/invoices/${invoice.id}`);
+  await expect(app.findControl("Retry")).toBeVisible();
+  await captureScreen(page, "error/crash");
+});

@@ -22,6 +22,9 @@ test("sync", async ({ app, page, owner }) => {
   await page.reload();
   await expect(app.findText("Picked up where you left off")).toBeVisible();
   await captureScreen(page, "sync/draft-restored");
+  await page.goto("/sync");
+  await expect(app.findText("Unsaved estimate")).toBeVisible();
+  await captureScreen(page, "sync/drafts");
 
   await page.goto(`/jobs/${job.id}`);
   await app.tap("Start");
@@ -46,13 +49,14 @@ test("sync", async ({ app, page, owner }) => {
   await app.tap("Sign out");
   await captureScreen(page, "sync/sign-out");
 
+  // These precede "unreachable", in which a request that starts as the page unloads can escape interception.
+  await owner.put(`/jobs/${job.id}/notes`, { notes: "The tenant is away. Get the key from the shop.", baseNotes: "" });
+  await owner.post(`/jobs/${job.id}/cancel`);
   await setNetworkState("unreachable");
   await page.goto("/");
   await expect(app.findText(/Can't reach Dayrig/)).toBeVisible();
   await captureScreen(page, "sync/unreachable");
 
-  await owner.put(`/jobs/${job.id}/notes`, { notes: "The tenant is away. Get the key from the shop.", baseNotes: "" });
-  await owner.post(`/jobs/${job.id}/cancel`);
   await page.goto(`/jobs/${job.id}`);
   await setNetworkState("online");
   await expect(app.findText("Keep both")).toBeVisible();

@@ -182,6 +182,8 @@ export const PUBLIC_PAGES: Record<string, PageOpener> = {
   reports: (page) => signInToReports(page, "owner@example.com", DEMO_PASSWORD),
   "reports-empty": (page, owner) => signInToReports(page, owner.email, TEST_PASSWORD),
   "error-not-found": (page) => page.goto(`${SERVER_URL}/e/unknown`),
+  "error-too-many-requests": (page) => page.goto(`${SERVER_URL}/dev/errors/429`),
+  "error-server": (page) => page.goto(`${SERVER_URL}/dev/errors/500`),
   "error-too-large": async (page, owner) => {
     await openBookingForm(page, owner);
     await page.route(page.url(), (route) => route.continue({ postData: `name=${"x".repeat(2 ** 20)}` }));

@@ -4,6 +4,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dayrig.app import create_app
 from dayrig.settings import Settings
+from dev import error_pages
 from dev.configuration import API_HOST, API_PORT, PREVIEW_PORT
 from dev.fakes.registry import create_fake_providers
 from dev.fakes.routes import create_fake_service_router
@@ -19,6 +20,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, providers)
     app.include_router(create_message_viewer(providers))
     app.include_router(create_fake_service_router(providers))
+    app.include_router(error_pages.router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=rf"http://[^/]+:{PREVIEW_PORT}",
