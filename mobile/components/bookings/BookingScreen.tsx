@@ -17,19 +17,21 @@ function AnswerBar({ booking }: { booking: BookingDetail }) {
   const acceptSheet = useDisclosure();
   const declineSheet = useDisclosure();
   return (
-    <ActionBar>
-      <Button fill label={t("bookings.decline.action")} needsConnection onPress={declineSheet.open} />
-      <Button
-        fill
-        label={t("bookings.accept.action")}
-        icon="checkmark"
-        variant="primary"
-        needsConnection
-        onPress={acceptSheet.open}
-      />
+    <>
+      <ActionBar>
+        <Button fill label={t("bookings.decline.action")} needsConnection onPress={declineSheet.open} />
+        <Button
+          fill
+          label={t("bookings.accept.action")}
+          icon="checkmark"
+          variant="primary"
+          needsConnection
+          onPress={acceptSheet.open}
+        />
+      </ActionBar>
       {acceptSheet.isOpen && <AcceptSheet booking={booking} onClose={acceptSheet.close} />}
       {declineSheet.isOpen && <DeclineSheet booking={booking} onClose={declineSheet.close} />}
-    </ActionBar>
+    </>
   );
 }
 

@@ -17,7 +17,8 @@ import { createStyles } from "@/lib/theme/theme";
 
 const PLOT_HEIGHT = 140;
 const MIN_COLUMN_WIDTH = 6;
-const MIN_LABEL_WIDTH = 46;
+const MIN_LABEL_WIDTH = 42;
+const LABEL_GAP = 4;
 const MIN_SPANNING_LABEL_WIDTH = 52;
 const LABEL_HEIGHT = 16;
 
@@ -78,7 +79,8 @@ export function RevenueChart({ buckets, interval, selectedIndex, onSelect }: Rev
   const axis = buildAxis(amountsMinor, business.currencyExponent);
   const tickLabels = listTickLabels(axis, getPhoneLocale().languageTag, business);
   const columnWidth = Math.max(viewportWidth / buckets.length, MIN_COLUMN_WIDTH);
-  const columnsPerLabel = columnWidth >= MIN_LABEL_WIDTH ? 1 : Math.ceil(MIN_SPANNING_LABEL_WIDTH / columnWidth);
+  const columnsPerLabel =
+    columnWidth >= MIN_LABEL_WIDTH + LABEL_GAP ? 1 : Math.ceil(MIN_SPANNING_LABEL_WIDTH / columnWidth);
   const labeledBuckets = buckets.filter(
     (_, index) => index % columnsPerLabel === 0 && (buckets.length - index) * columnWidth >= MIN_LABEL_WIDTH,
   );

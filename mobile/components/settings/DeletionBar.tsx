@@ -7,16 +7,18 @@ import { useDisclosure } from "@/lib/hooks/useDisclosure";
 export function DeletionBar(props: DeletionProps) {
   const sheet = useDisclosure();
   return (
-    <ActionBar>
-      <Button
-        fill
-        label={props.label}
-        icon="trash-outline"
-        variant="destructive"
-        needsConnection
-        onPress={sheet.open}
-      />
+    <>
+      <ActionBar>
+        <Button
+          fill
+          label={props.label}
+          icon="trash-outline"
+          variant="destructive"
+          needsConnection
+          onPress={sheet.open}
+        />
+      </ActionBar>
       {sheet.isOpen && <PasswordConfirmationSheet {...props} onClose={sheet.close} />}
-    </ActionBar>
+    </>
   );
 }
