@@ -21,5 +21,5 @@ class QuickSaleInput(PricingInput, CheckoutInput):
     customer_id: UUID | None = None
     new_customer: CustomerInput | None = Field(
         default=None,
-        description="Set this or `customerId`. A visible customer with this `phone` and no other `email` is reused.",
+        description="Set this or `customerId`. A visible customer with this `name` and `phone` is reused.",
     )

@@ -80,7 +80,7 @@ def test_technician_cannot_sell_to_customer_outside_own_jobs(admin_client, techn
 
 
 def test_quick_sale_reuses_customer_with_same_phone(admin_client):
-    customer = create_customer(admin_client, phone="+12025550177")
+    customer = create_customer(admin_client, name="Pat Walker", phone="+12025550177")
 
     assert post_quick_sale(admin_client).json()["customerId"] == customer["id"]
 
@@ -92,8 +92,30 @@ def test_quick_sale_prefers_same_name_on_shared_phone(admin_client):
     assert post_quick_sale(admin_client).json()["customerId"] == customer["id"]
 
 
+def test_quick_sale_matches_first_name_alone(admin_client):
+    customer = create_customer(admin_client, name="Pat Walker", phone="+12025550177")
+
+    response = post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"name": "pat"})
+
+    assert response.json()["customerId"] == customer["id"]
+
+
+def test_quick_sale_does_not_match_customer_with_different_name(admin_client):
+    customer = create_customer(admin_client, name="Lee Walker", phone="+12025550177")
+
+    assert post_quick_sale(admin_client).json()["customerId"] != customer["id"]
+
+
+def test_quick_sale_keeps_address_of_new_customer(admin_client):
+    create_customer(admin_client, name="Pat Walker", phone="+12025550177")
+
+    response = post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"addresses": [{"line": "9 Elm Road"}]})
+
+    assert response.json()["address"]["line"] == "9 Elm Road"
+
+
 def test_quick_sale_adds_missing_email_to_matched_customer(admin_client):
-    customer = create_customer(admin_client, phone="+12025550177", email=None)
+    customer = create_customer(admin_client, name="Pat Walker", phone="+12025550177", email=None)
 
     post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"email": "pat@example.com"})
 
@@ -101,7 +123,7 @@ def test_quick_sale_adds_missing_email_to_matched_customer(admin_client):
 
 
 def test_quick_sale_does_not_match_customer_with_different_email(admin_client):
-    customer = create_customer(admin_client, phone="+12025550177", email="lee@example.com")
+    customer = create_customer(admin_client, name="Pat Walker", phone="+12025550177", email="lee@example.com")
 
     response = post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"email": "pat@example.com"})
 
@@ -109,7 +131,7 @@ def test_quick_sale_does_not_match_customer_with_different_email(admin_client):
 
 
 def test_quick_sale_does_not_match_customer_hidden_from_technician(admin_client, technician_client):
-    customer = create_customer(admin_client, phone="+12025550177")
+    customer = create_customer(admin_client, name="Pat Walker", phone="+12025550177")
 
     assert post_quick_sale(technician_client).json()["customerId"] != customer["id"]
 
