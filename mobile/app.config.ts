@@ -20,6 +20,8 @@ const config: ExpoConfig = {
     bundleIdentifier: "app.dayrig",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Expo's fallback Info.plist allows plain http to any host. Development needs it only on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: "app.dayrig",

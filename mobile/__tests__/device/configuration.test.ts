@@ -28,6 +28,12 @@ test("a release build calls API_URL, without its trailing slash", () => {
   expect(resolveServerUrl(false)).toBe("https://dayrig.example");
 });
 
+test("iOS refuses plain http outside the local network", () => {
+  const { ios } = loadAppConfig({ NODE_ENV: "production", API_URL: "https://dayrig.example" });
+
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
 test("a development build calls the server on Metro's host", () => {
   Constants.expoConfig = { ...loadAppConfig({ NODE_ENV: "development" }), hostUri: "192.0.2.7:8081" };
 
