@@ -19,8 +19,8 @@ export function InvoiceSyncStatus({ invoice }: { invoice: InvoiceDetail }) {
   const message = t(`payments.accounting.statuses.${syncStatus}`);
   const action = { needsConnection: true, onPress: () => syncInvoice(id) };
   if (syncStatus === "failed") {
-    const lines = syncFailure ? [message, t(`payments.accounting.failures.${syncFailure}`)] : [message];
-    return <Banner tone="danger" message={lines.join("\n")} action={{ label: t("common.retry"), ...action }} />;
+    const explanation = syncFailure ? `${message}. ${t(`payments.accounting.failures.${syncFailure}`)}` : message;
+    return <Banner tone="danger" message={explanation} action={{ label: t("common.retry"), ...action }} />;
   }
   return (
     <Row gap="sm" justify="space-between" wrap>
