@@ -42,3 +42,10 @@ def test_unknown_api_path_has_error_shape(admin_client):
 
 def test_api_response_is_not_cacheable(admin_client):
     assert admin_client.get("/customers").headers["Cache-Control"] == "no-store"
+
+
+def test_oversized_form_page_names_the_limit(anonymous_client):
+    response = anonymous_client.post("http://testserver/reports/sign-in", data={"email": "a" * 2**20, "password": "b"})
+
+    assert response.status_code == 413
+    assert "The limit is 1 MiB." in response.text

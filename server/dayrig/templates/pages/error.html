@@ -4,7 +4,7 @@
 {% elif error_status == 429 %}
   {% set heading, advice = "Too many tries", "Please wait a while, then try again." %}
 {% elif error_status == 413 %}
-  {% set heading, advice = "That is too much to send", "Go back and shorten what you entered." %}
+  {% set heading, advice = "That is too much to send", "The limit is 1 MiB. Go back and shorten what you entered." %}
 {% else %}
   {% set heading, advice = "This link isn't available", "It may be incomplete, used or out of date. Ask for a new one." %}
 {% endif %}
