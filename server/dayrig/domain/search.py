@@ -12,7 +12,7 @@ def has_same_words(first_text: str, second_text: str) -> bool:
     return normalize_search_text(first_text).split() == normalize_search_text(second_text).split()
 
 
-def is_same_name(first_name: str, second_name: str) -> bool:
-    """Return whether one name has all the words of the other, as "Pat Walker" and "Pat" do."""
-    first_words, second_words = (set(normalize_search_text(name).split()) for name in (first_name, second_name))
-    return first_words <= second_words or second_words <= first_words
+def is_same_name(name: str, other_name: str) -> bool:
+    """Return whether one name has all the words of the other, as "Pat Walker" and "Pat" do. "?" matches none."""
+    words, other_words = (set(normalize_search_text(text).split()) for text in (name, other_name))
+    return bool(words and other_words) and (words <= other_words or other_words <= words)

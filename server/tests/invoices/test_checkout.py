@@ -106,6 +106,14 @@ def test_quick_sale_does_not_match_customer_with_different_name(admin_client):
     assert post_quick_sale(admin_client).json()["customerId"] != customer["id"]
 
 
+def test_quick_sale_does_not_match_name_without_words(admin_client):
+    customer = create_customer(admin_client, name="Lee Walker", phone="+12025550177")
+
+    response = post_quick_sale(admin_client, newCustomer=NEW_CUSTOMER | {"name": "?"})
+
+    assert response.json()["customerId"] != customer["id"]
+
+
 def test_quick_sale_keeps_address_of_new_customer(admin_client):
     create_customer(admin_client, name="Pat Walker", phone="+12025550177")
 
