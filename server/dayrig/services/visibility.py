@@ -46,6 +46,7 @@ def select_visible_customers(member: Viewer) -> Select[Customer]:
     statement = select_customers(member)
     if can_view_all_work(member):
         return statement
+    # `select_visible_jobs` also tests `business_id`, which the index on these two columns lacks.
     return statement.where(Customer.id.in_(select(Job.customer_id).where(Job.assignee_id == member.id)))
 
 
